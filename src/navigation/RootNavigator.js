@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { TEXT_VARIANTS } from '../constants/typography';
+import { useColors } from '../hooks/useColors';
+import { AUDIO_TOOL_ROUTES } from './routes/audioToolRoutes';
+import { GENERAL_ROUTES } from './routes/generalRoutes';
+import { PRACTICE_ROUTES } from './routes/practiceRoutes';
+import { PROGRESSION_ROUTES } from './routes/progressionRoutes';
+import { SCALE_ROUTES } from './routes/scaleRoutes';
+import { SONG_ROUTES } from './routes/songRoutes';
+
+// Every route uses `getComponent`, so a tool's code and data are evaluated only when it is first opened.
+const ROUTES = [
+  ...GENERAL_ROUTES,
+  ...PROGRESSION_ROUTES,
+  ...SCALE_ROUTES,
+  ...PRACTICE_ROUTES,
+  ...AUDIO_TOOL_ROUTES,
+  ...SONG_ROUTES,
+];
+
+const RootStack = createNativeStackNavigator();
+
+function createNavigationTheme(colors) {
+  const { isDark, accent, background, surface, text, border, error } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary: accent, background, card: surface, text, border, notification: error },
+  };
+}
+
+export default function RootNavigator() {
+  const colors = useColors();
+  const theme = useMemo(() => createNavigationTheme(colors), [colors]);
+  const screenOptions = {
+    headerTitleAlign: 'center',
+    // The font family sets the weight. Any other `fontWeight` makes Android use the system font.
+    headerTitleStyle: { ...TEXT_VARIANTS.header, fontWeight: 'normal', color: colors.text },
+    headerTintColor: colors.accent,
+    headerBackButtonDisplayMode: 'minimal',
+    // Since iOS 26 a swipe anywhere goes back by default, which conflicts with the carousel, wheel and dial.
+    fullScreenGestureEnabled: false,
+  };
+  return (
+    <NavigationContainer theme={theme}>
+      <RootStack.Navigator initialRouteName="Home" screenOptions={screenOptions}>
+        {ROUTES.map((route) => (
+          <RootStack.Screen key={route.name} {...route} />
+        ))}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

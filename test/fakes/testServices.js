@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { createRecordingNotePlayer } from '../../dev/recordingNotePlayer';
+import { composeServices } from '../../src/services/composeServices';
+import { createManualAudioOutput } from './manualAudioOutput';
+import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { readSampleFileFromDisk } from './sampleFiles';
+
+/** Creates the real services on fake adapters. `adapterOverrides` replaces any adapter. */
+export function createTestServices(adapterOverrides = {}) {
+  const activeTags = new Set();
+  const services = composeServices({
+    keyValueStore: createMemoryKeyValueStore(),
+    audioOutput: createManualAudioOutput(),
+    readSampleFile: readSampleFileFromDisk,
+    createId: randomUUID,
+    haptics: { triggerImpact: jest.fn() },
+    wakeLock: {
+      activeTags,
+      acquireLock: (tag) => activeTags.add(tag),
+      releaseLock: (tag) => void activeTags.delete(tag),
+    },
+    textTransfer: {
+      copyText: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+      readClipboardText: jest.fn(async () => ''),
+    },
+    ...adapterOverrides,
+  });
+  return { ...services, notePlayer: createRecordingNotePlayer(services.notePlayer) };
+}
