@@ -1,3 +1,4 @@
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 const NON_ASCII_PATTERN = /[^ -~]/;
 const INVISIBLE_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
@@ -68,4 +69,15 @@ export function validateName(text, maxLength) {
  */
 export function formatCount(count, singularNoun) {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/**
+ * Returns whether the UTF-8 encoding of `text` is longer than a limit, encoding it only when necessary.
+ * @param {string} text
+ * @param {number} maxByteCount
+ * @returns {boolean}
+ */
+export function exceedsByteCount(text, maxByteCount) {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= maxByteCount) return false;
+  return text.length > maxByteCount || new TextEncoder().encode(text).length > maxByteCount;
 }

@@ -1,4 +1,5 @@
 import { MAX_STORED_VALUE_BYTES } from '../../constants/limits';
+import { exceedsByteCount } from '../text';
 import { decodeStoredText, encodeStoredText } from './formats';
 
 /**
@@ -16,13 +17,6 @@ import { decodeStoredText, encodeStoredText } from './formats';
  * @property {(applyUpdate: (value: any) => any) => Promise<boolean>} updateValue Updates the snapshot
  *   synchronously, and resolves to whether the result was written. `applyUpdate` must be pure.
  */
-
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
-function exceedsSizeLimit(text) {
-  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_STORED_VALUE_BYTES) return false;
-  return new TextEncoder().encode(text).length > MAX_STORED_VALUE_BYTES;
-}
 
 /** Copies `text` to the first unused recovery key, so that an earlier copy is never overwritten. */
 async function copyToRecoveryKey(keyValueStore, key, text) {
@@ -98,7 +92,7 @@ export function createPersistedStore({ keyValueStore, key, format, onError, befo
     queuedWrite = null;
     if (!(await readStoredValue())) return false;
     const text = encodeStoredText(snapshot.value, format);
-    if (exceedsSizeLimit(text)) return reportFailure('tooLarge');
+    if (exceedsByteCount(text, MAX_STORED_VALUE_BYTES)) return reportFailure('tooLarge');
     try {
       await beforeWrite?.();
       await keyValueStore.setItem(key, text);

@@ -39,3 +39,13 @@ export function createStores(keyValueStore, onError) {
   });
   return Object.fromEntries(entries);
 }
+
+/**
+ * Loads every store.
+ * @param {ReturnType<typeof createStores>} stores
+ * @returns {Promise<boolean>} Whether every stored value has been read.
+ */
+export async function loadAllStores(stores) {
+  const results = await Promise.all(Object.values(stores).map((store) => store.loadValue()));
+  return results.every(Boolean);
+}

@@ -16,6 +16,7 @@ import { useSettings, useUpdateSettings } from '../../contexts/SettingsContext';
 import { usePlayback } from '../../hooks/usePlayback';
 import { scheduleChord } from '../../lib/audio/noteTiming';
 import { spellTuning } from '../../lib/guitar/tunings';
+import BackupSection from './BackupSection';
 import CustomTuningEditor from './CustomTuningEditor';
 
 // An open G chord in standard tuning.
@@ -83,6 +84,7 @@ export default function SettingsScreen({ navigation }) {
             onChange={(appearance) => updateSettings({ appearance })}
           />
         </Section>
+        <BackupSection />
         <SettingRow title="About Fretwren" onPress={() => navigation.navigate('About')} />
       </View>
       {isTuningPickerOpen && <TuningPickerSheet onClose={() => setIsTuningPickerOpen(false)} />}
