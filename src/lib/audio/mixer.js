@@ -68,3 +68,49 @@ export async function renderNotes(sampleBank, notes) {
   const noteSamples = await Promise.all(notes.map(({ timbre, pitch }) => sampleBank.loadNote(timbre, pitch)));
   return mixNotes(notes.map((note, index) => ({ ...note, samples: noteSamples[index] })));
 }
+
+/**
+ * Limits the length of a sound, fading it out so that the cut is inaudible.
+ * @param {Int16Array} samples Not modified.
+ * @param {number} maxSampleCount Non-negative integer, or Infinity.
+ * @returns {Int16Array} `samples` itself when it is short enough.
+ */
+export function truncateWithFade(samples, maxSampleCount) {
+  if (samples.length <= maxSampleCount) return samples;
+  const truncated = samples.slice(0, maxSampleCount);
+  const fadeSampleCount = Math.min(FADE_SAMPLE_COUNT, maxSampleCount);
+  for (let offset = 0; offset < fadeSampleCount; offset++) {
+    truncated[maxSampleCount - 1 - offset] *= offset / fadeSampleCount;
+  }
+  return truncated;
+}
+
+/**
+ * Mixes the parts of sounds that fall within a range of a timeline.
+ * @param {{ startIndex: number, samples: Int16Array }[]} sounds `startIndex` is a position on the timeline.
+ * @param {number} rangeStartIndex
+ * @param {number} sampleCount Length of the range.
+ * @returns {Int16Array}
+ */
+export function mixSounds(sounds, rangeStartIndex, sampleCount) {
+  const output = new Int16Array(sampleCount);
+  let writtenEndIndex = 0;
+  for (const sound of [...sounds].sort((first, second) => first.startIndex - second.startIndex)) {
+    const offset = sound.startIndex - rangeStartIndex;
+    const outputIndex = Math.max(0, offset);
+    const samples = sound.samples.subarray(outputIndex - offset, Math.max(0, sampleCount - offset));
+    // Without a JIT a per-sample loop is far slower than `set`, so only the overlap is summed.
+    const overlapCount = Math.max(0, Math.min(samples.length, writtenEndIndex - outputIndex));
+    for (let index = 0; index < overlapCount; index++) {
+      let sample = output[outputIndex + index] + samples[index];
+      if (sample > INT16_MAX) sample = INT16_MAX;
+      else if (sample < -INT16_MAX) sample = -INT16_MAX;
+      output[outputIndex + index] = sample;
+    }
+    if (overlapCount < samples.length) {
+      output.set(samples.subarray(overlapCount), outputIndex + overlapCount);
+      writtenEndIndex = outputIndex + samples.length;
+    }
+  }
+  return output;
+}

@@ -14,6 +14,10 @@ function padClip(samples) {
   return paddedSamples;
 }
 
+function deleteFile(file) {
+  if (file.exists) file.delete();
+}
+
 /** Creates a bounded cache of WAV files. Players need files because iOS leaks one file per `data:` URI. */
 export function createClipFiles() {
   // Keyed by the identity of the Int16Array, least recently used first.
@@ -37,7 +41,7 @@ export function createClipFiles() {
     const idleEntries = [...entries].filter(([, { referenceCount }]) => referenceCount === 0);
     for (const [samples, { file }] of idleEntries.slice(0, -MAX_IDLE_FILE_COUNT)) {
       entries.delete(samples);
-      if (file.exists) file.delete();
+      deleteFile(file);
     }
   }
 
@@ -57,6 +61,12 @@ export function createClipFiles() {
           evictIdleFiles();
         },
       };
+    },
+
+    /** Returns a file for audio that is played only once. `releaseFile` deletes it. */
+    createTemporaryFile(samples) {
+      const file = writeFile(samples);
+      return { uri: file.uri, releaseFile: () => deleteFile(file) };
     },
   };
 }

@@ -1,0 +1,28 @@
+// Drives the manual audio clock and the app's foreground state.
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+// Shorter than the queued audio, so that a sequence refills its queue before it runs out.
+const MAX_CLOCK_STEP_SEC = 5;
+
+/** Advances the audio clock, and runs the rendering that results. */
+export async function advanceAudio({ audioOutput }, durationSec) {
+  for (let remainingSec = durationSec; remainingSec > 0; remainingSec -= MAX_CLOCK_STEP_SEC) {
+    await act(async () => {
+      audioOutput.advanceClock(Math.min(remainingSec, MAX_CLOCK_STEP_SEC));
+      await jest.advanceTimersByTimeAsync(0);
+    });
+  }
+}
+
+/** Sends "active", "inactive" or "background" to the current listeners of React Native's AppState mock. */
+export async function changeAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const isSubscribed = (index) => results[index].value.remove.mock.calls.length === 0;
+  await act(async () => {
+    [...calls].forEach(([eventName, listener], index) => {
+      if (eventName === 'change' && isSubscribed(index)) listener(appState);
+    });
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
