@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { SAMPLE_ASSET_LOADERS } from '../assets/samples';
 import { composeServices } from '../src/services/composeServices';
 import { createBrowserAudioOutput } from './browserAudioOutput';
+import { BROWSER_BACKUP_FILES } from './browserBackupFiles';
 import { createRecordingNotePlayer } from './recordingNotePlayer';
 
 async function readSampleFile(timbre, samplePitch) {
@@ -18,6 +19,7 @@ export function createBrowserServices() {
     keyValueStore: AsyncStorage,
     audioOutput: createBrowserAudioOutput(),
     readSampleFile,
+    backupFiles: BROWSER_BACKUP_FILES,
     createId: () => crypto.randomUUID(),
     haptics: { triggerImpact() {} },
     wakeLock: { acquireLock() {}, releaseLock() {} },

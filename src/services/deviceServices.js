@@ -8,6 +8,7 @@ import { Share } from 'react-native';
 import { createAudioSession } from './audio/audioSession';
 import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
 import { readSampleFile } from './audio/sampleFiles';
+import { DEVICE_BACKUP_FILES } from './backupFiles';
 import { composeServices } from './composeServices';
 
 /** For calls whose failure the user cannot act on. */
@@ -24,6 +25,7 @@ export function createDeviceServices() {
     keyValueStore: AsyncStorage,
     audioOutput: createDeviceAudioOutput(audioSession),
     readSampleFile,
+    backupFiles: DEVICE_BACKUP_FILES,
     createId: randomUUID,
     haptics: {
       triggerImpact: () => logRejection(impactAsync(ImpactFeedbackStyle.Light), 'impactAsync'),

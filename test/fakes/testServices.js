@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createRecordingNotePlayer } from '../../dev/recordingNotePlayer';
 import { composeServices } from '../../src/services/composeServices';
 import { createManualAudioOutput } from './manualAudioOutput';
+import { createMemoryBackupFiles } from './memoryBackupFiles';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { readSampleFileFromDisk } from './sampleFiles';
 
@@ -13,6 +14,7 @@ export function createTestServices(adapterOverrides = {}) {
     keyValueStore: createMemoryKeyValueStore(),
     audioOutput: createManualAudioOutput(),
     readSampleFile: readSampleFileFromDisk,
+    backupFiles: createMemoryBackupFiles(),
     createId: randomUUID,
     haptics: { triggerImpact: jest.fn() },
     wakeLock: {
