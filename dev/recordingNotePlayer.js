@@ -4,9 +4,9 @@ export function createRecordingNotePlayer(notePlayer) {
   return {
     ...notePlayer,
     calls,
-    playNote(string, fret, timbre, when, tuningPitches) {
-      calls.push({ string, fret, timbre, when, tuningPitches });
-      return notePlayer.playNote(string, fret, timbre, when, tuningPitches);
+    playNote(string, fret, timbre, when, tuningPitches, durationSec) {
+      calls.push({ string, fret, timbre, when, tuningPitches, durationSec });
+      return notePlayer.playNote(string, fret, timbre, when, tuningPitches, durationSec);
     },
   };
 }

@@ -14,6 +14,16 @@ import InlineGroup from './InlineGroup';
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIGS = { duration: SHEET_ANIMATION_MS };
 
+/** A sibling of the navigator, so `aria-modal` keeps VoiceOver out of the screen behind the sheet. */
+function ModalContainer({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 /**
  * A modal bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
  *
@@ -66,11 +76,7 @@ export default function Sheet({ title, onClose, isFullHeight = false, hasUnsaved
     paddingRight: insets.right + SPACE.md,
   };
   const content = (
-    <View
-      aria-modal
-      onAccessibilityEscape={requestClose}
-      style={[styles.content, isFullHeight && styles.fill, padding]}
-    >
+    <View onAccessibilityEscape={requestClose} style={[styles.content, isFullHeight && styles.fill, padding]}>
       <InlineGroup>
         <AppText variant="sheetTitle" role="heading" numberOfLines={1} style={styles.fill}>
           {title}
@@ -88,6 +94,7 @@ export default function Sheet({ title, onClose, isFullHeight = false, hasUnsaved
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={title}
+      containerComponent={ModalContainer}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -113,6 +120,7 @@ export default function Sheet({ title, onClose, isFullHeight = false, hasUnsaved
 }
 
 const createStyles = (colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     backgroundColor: colors.surface,

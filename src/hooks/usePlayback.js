@@ -22,8 +22,8 @@ export function usePlayback() {
 
   const playNotes = useStableCallback((notes, options) => {
     const { timbre, tuningPitches, onEvent } = { ...settings, ...options };
-    const [clip] = notes.map(({ string, fret, startSec }) =>
-      notePlayer.playNote(string, fret, timbre, startSec, tuningPitches),
+    const [clip] = notes.map(({ string, fret, startSec, durationSec }) =>
+      notePlayer.playNote(string, fret, timbre, startSec, tuningPitches, durationSec),
     );
     clipRef.current = clip;
     clip?.addListener((event) => {

@@ -22,7 +22,12 @@ export function normalizeMusicText(text) {
     .trim();
 }
 
-function normalizeSearchText(text) {
+/**
+ * Folds case, diacritics and punctuation, for comparing names.
+ * @param {string} text
+ * @returns {string}
+ */
+export function normalizeSearchText(text) {
   return normalizeMusicText(text)
     .normalize('NFD')
     .replace(COMBINING_MARK_PATTERN, '')

@@ -2,8 +2,9 @@ import { STRING_INTERVAL_SEC } from '../../constants/audio';
 import { getPositionPitch, listFretPositions } from '../guitar/strings';
 
 /**
- * @typedef {{ string: number, fret: number, startSec: number }} TimedNote
- * @typedef {{ string: number, pitch: number, timbre: string, startSec: number }} SoundingNote
+ * @typedef {{ string: number, fret: number, startSec: number, durationSec?: number }} TimedNote
+ * @typedef {{ string: number, pitch: number, timbre: string, startSec: number, durationSec?: number }} SoundingNote
+ *   Without `durationSec`, a note rings until its recording ends.
  */
 
 /**
@@ -47,10 +48,6 @@ export function scheduleSteps(steps, stepDurationSec) {
  * @returns {SoundingNote}
  */
 export function resolveNote(note, { timbre, tuningPitches }) {
-  return {
-    string: note.string,
-    pitch: getPositionPitch(note, tuningPitches),
-    timbre,
-    startSec: note.startSec,
-  };
+  const { string, startSec, durationSec } = note;
+  return { string, pitch: getPositionPitch(note, tuningPitches), timbre, startSec, durationSec };
 }

@@ -33,7 +33,7 @@ const TOKEN_RULES = [
 ];
 
 const CASE_INSENSITIVE_WORD_PATTERN =
-  /major|maj|minor|min|mi|half|diminished|dim|dominant|dom|augmented|aug|altered|alt|suspended|sus|add|omit|no|th/gi;
+  /major|maj|ma(?=\d)|minor|min|mi|half|diminished|dim|dominant|dom|augmented|aug|altered|alt|suspended|sus|add|omit|no|th/gi;
 const BALANCED_PARENTHESES_PATTERN = /^[^()]*(?:\([^()]+\)[^()]*)*$/;
 const DANGLING_SEPARATOR_PATTERN = /^[,.]|[,/.]$|[,/.]{2}/;
 
