@@ -28,7 +28,7 @@ export const CREDIT_GROUPS = [
     credits: [
       { work: 'Chord shapes: chords-db', authors: 'Copyright © 2016 David Rubert.', license: 'MIT' },
       { work: 'Scales and music theory: Tonal', authors: 'Copyright © 2015 danigb.', license: 'MIT' },
-      { work: 'Autocorrelation: Pitchy', authors: 'Copyright © Ian Johnson.', license: '0BSD' },
+      { work: 'Autocorrelation: Pitchy', authors: 'Copyright © 2018-2021 Ian Johnson.', license: 'MIT' },
     ],
   },
   {
@@ -42,5 +42,18 @@ export const CREDIT_GROUPS = [
       },
       { work: 'Ionicons', authors: 'Copyright © 2015-present Ionic.', license: 'MIT' },
     ],
+  },
+];
+
+export const LICENSE_NOTICES = [
+  { license: 'CC BY 3.0', notice: 'Creative Commons Attribution 3.0: creativecommons.org/licenses/by/3.0' },
+  { license: 'OFL 1.1', notice: 'SIL Open Font License, Version 1.1: openfontlicense.org' },
+  {
+    license: 'MIT',
+    notice: [
+      'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',
+      'The above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.',
+      'THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
+    ].join('\n\n'),
   },
 ];

@@ -31,6 +31,7 @@ import { useNeckScroll } from './useNeckScroll';
  * @property {string} [labelColor]
  * @property {boolean} [isRoot] Adds a ring.
  * @property {boolean} [isHighlighted] Adds a square behind the dot.
+ * @property {boolean} [isCommon] Inverts the center of a pie, for a note that every compared item has.
  * @property {boolean} [isDimmed]
  * @property {string} [description] Appended to the cell's accessibility label.
  *

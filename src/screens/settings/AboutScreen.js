@@ -6,7 +6,7 @@ import InlineGroup from '../../components/InlineGroup';
 import Section from '../../components/Section';
 import SettingRow from '../../components/SettingRow';
 import ToolLayout from '../../components/ToolLayout';
-import { CREDIT_GROUPS } from '../../constants/credits';
+import { CREDIT_GROUPS, LICENSE_NOTICES } from '../../constants/credits';
 
 export default function AboutScreen() {
   return (
@@ -30,10 +30,15 @@ export default function AboutScreen() {
       {CREDIT_GROUPS.map(({ title, credits }) => (
         <Section key={title} title={title}>
           {credits.map(({ work, authors, license }) => (
-            <SettingRow key={work} title={work} description={authors} valueText={license} />
+            <SettingRow key={work} title={work} description={`${authors} Licence: ${license}.`} />
           ))}
         </Section>
       ))}
+      <Section title="Licences">
+        {LICENSE_NOTICES.map(({ license, notice }) => (
+          <SettingRow key={license} title={license} description={notice} />
+        ))}
+      </Section>
     </ToolLayout>
   );
 }

@@ -54,7 +54,7 @@ export default function RestoreSheet({ backup, onConfirm, onClose }) {
           onChange={setReplacesSettings}
         />
       )}
-      <Button title="Restore" onPress={() => onConfirm({ replacesSettings })} />
+      <Button title="Restore now" onPress={() => onConfirm({ replacesSettings })} />
     </Sheet>
   );
 }
