@@ -5,6 +5,7 @@ import { SAMPLE_ASSET_LOADERS } from '../assets/samples';
 import { composeServices } from '../src/services/composeServices';
 import { createBrowserAudioOutput } from './browserAudioOutput';
 import { BROWSER_BACKUP_FILES } from './browserBackupFiles';
+import { BROWSER_MICROPHONE } from './browserMicrophone';
 import { createRecordingNotePlayer } from './recordingNotePlayer';
 
 async function readSampleFile(timbre, samplePitch) {
@@ -18,6 +19,7 @@ export function createBrowserServices() {
   const services = composeServices({
     keyValueStore: AsyncStorage,
     audioOutput: createBrowserAudioOutput(),
+    microphone: BROWSER_MICROPHONE,
     readSampleFile,
     backupFiles: BROWSER_BACKUP_FILES,
     createId: () => crypto.randomUUID(),

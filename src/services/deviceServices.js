@@ -7,6 +7,7 @@ import { Share } from 'react-native';
 
 import { createAudioSession } from './audio/audioSession';
 import { createDeviceAudioOutput } from './audio/deviceAudioOutput';
+import { createDeviceMicrophone } from './audio/deviceMicrophone';
 import { readSampleFile } from './audio/sampleFiles';
 import { DEVICE_BACKUP_FILES } from './backupFiles';
 import { composeServices } from './composeServices';
@@ -24,6 +25,7 @@ export function createDeviceServices() {
   return composeServices({
     keyValueStore: AsyncStorage,
     audioOutput: createDeviceAudioOutput(audioSession),
+    microphone: createDeviceMicrophone(audioSession),
     readSampleFile,
     backupFiles: DEVICE_BACKUP_FILES,
     createId: randomUUID,

@@ -5,6 +5,7 @@ import { composeServices } from '../../src/services/composeServices';
 import { createManualAudioOutput } from './manualAudioOutput';
 import { createMemoryBackupFiles } from './memoryBackupFiles';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createReplayMicrophone } from './replayMicrophone';
 import { readSampleFileFromDisk } from './sampleFiles';
 
 /** Creates the real services on fake adapters. `adapterOverrides` replaces any adapter. */
@@ -13,6 +14,7 @@ export function createTestServices(adapterOverrides = {}) {
   const services = composeServices({
     keyValueStore: createMemoryKeyValueStore(),
     audioOutput: createManualAudioOutput(),
+    microphone: createReplayMicrophone(),
     readSampleFile: readSampleFileFromDisk,
     backupFiles: createMemoryBackupFiles(),
     createId: randomUUID,
