@@ -78,11 +78,14 @@ export function createNotePlayer({ audioOutput, sampleBank }) {
      * @param {'nylon' | 'classical' | 'steel'} timbre
      * @param {number} [when] Seconds from the start of the clip.
      * @param {number[]} [tuningPitches] Six MIDI numbers, low E first.
+     * @param {number} [durationSec] The note fades out after this time. By default it rings until it decays.
      * @returns {Clip}
      */
-    playNote(string, fret, timbre, when = 0, tuningPitches = STANDARD_TUNING_PITCHES) {
+    playNote(string, fret, timbre, when = 0, tuningPitches = STANDARD_TUNING_PITCHES, durationSec) {
       openClip ??= createClip();
-      openClip.notes.push(resolveNote({ string, fret, startSec: when }, { timbre, tuningPitches }));
+      openClip.notes.push(
+        resolveNote({ string, fret, startSec: when, durationSec }, { timbre, tuningPitches }),
+      );
       return openClip;
     },
 

@@ -66,16 +66,22 @@ export function mixNotes(notes) {
  */
 export async function renderNotes(sampleBank, notes) {
   const noteSamples = await Promise.all(notes.map(({ timbre, pitch }) => sampleBank.loadNote(timbre, pitch)));
-  return mixNotes(notes.map((note, index) => ({ ...note, samples: noteSamples[index] })));
+  return mixNotes(
+    notes.map((note, index) => ({
+      ...note,
+      samples: truncateWithFade(noteSamples[index], note.durationSec),
+    })),
+  );
 }
 
 /**
  * Limits the length of a sound, fading it out so that the cut is inaudible.
  * @param {Int16Array} samples Not modified.
- * @param {number} maxSampleCount Non-negative integer, or Infinity.
+ * @param {number} [maxDurationSec] Non-negative. By default there is no limit.
  * @returns {Int16Array} `samples` itself when it is short enough.
  */
-export function truncateWithFade(samples, maxSampleCount) {
+export function truncateWithFade(samples, maxDurationSec = Infinity) {
+  const maxSampleCount = Math.round(maxDurationSec * SAMPLE_RATE);
   if (samples.length <= maxSampleCount) return samples;
   const truncated = samples.slice(0, maxSampleCount);
   const fadeSampleCount = Math.min(FADE_SAMPLE_COUNT, maxSampleCount);

@@ -44,7 +44,7 @@ export function createSequenceTimeline(getStep) {
       }
       newestStep = step;
       upcomingSteps.push(step);
-      for (const { offsetSec = 0, maxDurationSec = Infinity, loadSamples } of step.sounds ?? []) {
+      for (const { offsetSec = 0, maxDurationSec, loadSamples } of step.sounds ?? []) {
         const startIndex = convertToSampleCount(step.startSec + offsetSec);
         sounds.push({ startIndex, maxDurationSec, loadSamples, samples: null });
       }
@@ -52,7 +52,7 @@ export function createSequenceTimeline(getStep) {
   }
 
   async function loadSound(sound) {
-    sound.samples ??= truncateWithFade(await sound.loadSamples(), convertToSampleCount(sound.maxDurationSec));
+    sound.samples ??= truncateWithFade(await sound.loadSamples(), sound.maxDurationSec);
   }
 
   return {
