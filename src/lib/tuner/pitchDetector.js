@@ -1,5 +1,5 @@
 import { createAnalysisWindow, WINDOW_SAMPLE_COUNT } from './analysisWindow';
-import { createPeakFinder, refinePeriod } from './periodPeaks';
+import { createPeriodicityAnalyzer, findPeriodPeaks, refinePeriod, subtractPeriodicity } from './periodicity';
 
 /**
  * @typedef {object} PitchReading
@@ -10,84 +10,127 @@ import { createPeakFinder, refinePeriod } from './periodPeaks';
 const MIN_SAMPLE_RATE = 8000;
 const MIN_FREQUENCY_HZ = 36;
 const MAX_FREQUENCY_HZ = 2000;
-// -90 dBFS. iOS captures without automatic gain, so an unamplified guitar can be very quiet.
-const MIN_LEVEL = 0.00003;
-const NEW_NOTE_CLARITY = 0.8;
-// Lower, so that a note is followed while it decays into the noise of the room.
-const HELD_NOTE_CLARITY = 0.5;
-// Every multiple of the period correlates about equally, so the first peak near the highest one is the period.
-const FIRST_PEAK_RATIO = 0.95;
-const SAME_NOTE_CENTS = 60;
 const MAINS_FREQUENCIES_HZ = [50, 60];
 const MAINS_TOLERANCE_CENTS = 15;
-const ATTACK_LEVEL_RATIO = 1.4;
+// -90 dBFS. iOS captures without automatic gain, so an unamplified guitar can be very quiet.
+const MIN_LEVEL = 0.00003;
+
+const NEW_NOTE_CLARITY = 0.8;
+// Lower, so that a note is followed while it decays into the noise of the room.
+const HELD_NOTE_CLARITY = 0.4;
+// Every multiple of the period correlates about equally, so the first peak near the highest one is the period.
+const FIRST_PEAK_RATIO = 0.95;
+// Lower, because the subtraction of a ringing note is approximate.
+const RESIDUAL_FIRST_PEAK_RATIO = 0.85;
+// The clarity by which a note exceeds its own second harmonic while any of its fundamental remains.
+const FUNDAMENTAL_MARGIN = 0.003;
+const SAME_NOTE_CENTS = 60;
+
+const ATTACK_POWER_RATIO = 1.7;
 const ATTACK_CHUNK_COUNT = 4;
 const NOTE_CHANGE_CHUNK_COUNT = 3;
 const NOTE_MEMORY_CHUNK_COUNT = 6;
+// The share of its power that a ringing string typically keeps during the attack of the next one.
+const RINGING_POWER_RATIO = 0.8;
 
 const getDistanceCents = (first, second) => Math.abs(1200 * Math.log2(first / second));
+const isSameNote = (firstLag, secondLag) => getDistanceCents(firstLag, secondLag) < SAME_NOTE_CENTS;
 
-function findPeriodPeak(peaks, maxLag) {
-  const candidates = peaks.filter(({ lag }) => lag <= maxLag);
-  const maxClarity = Math.max(...candidates.map(({ clarity }) => clarity));
-  if (maxClarity < NEW_NOTE_CLARITY) return null;
-  return candidates.find(({ clarity }) => clarity >= FIRST_PEAK_RATIO * maxClarity);
-}
-
-function findHeldPeak(peaks, heldPeriod) {
-  return peaks.find(
-    ({ lag, clarity }) => clarity >= HELD_NOTE_CLARITY && getDistanceCents(lag, heldPeriod) < SAME_NOTE_CENTS,
+/** Returns the peak of the note that one window suggests, or undefined for noise and mains hum. */
+function findCandidatePeak(peaks, sampleRate, firstPeakRatio) {
+  const maxLag = sampleRate / MIN_FREQUENCY_HZ;
+  const maxClarity = peaks.reduce(
+    (max, { lag, clarity }) => (lag <= maxLag && clarity > max ? clarity : max),
+    0,
   );
+  if (maxClarity < NEW_NOTE_CLARITY) return undefined;
+  const peak = peaks.find(({ clarity }) => clarity >= firstPeakRatio * maxClarity);
+  const frequencyHz = sampleRate / peak.lag;
+  const isHum = MAINS_FREQUENCIES_HZ.some(
+    (mainsHz) => getDistanceCents(frequencyHz, mainsHz) <= MAINS_TOLERANCE_CENTS,
+  );
+  return isHum || frequencyHz > MAX_FREQUENCY_HZ ? undefined : peak;
 }
 
-function isNoteFrequency(frequencyHz) {
+/** Like `findCandidatePeak`, for a string plucked while another rings. Their common period is neither note. */
+function findPluckedPeak(candidatePeak, mixture, ringing, sampleRate) {
+  const isUnrelatedNote =
+    candidatePeak && ringing.clarities[Math.round(candidatePeak.lag)] < HELD_NOTE_CLARITY;
+  if (isUnrelatedNote || mixture.power < ringing.power * ATTACK_POWER_RATIO) return candidatePeak;
+  const residual = subtractPeriodicity(mixture, { ...ringing, power: ringing.power * RINGING_POWER_RATIO });
+  return findCandidatePeak(findPeriodPeaks(residual), sampleRate, RESIDUAL_FIRST_PEAK_RATIO) ?? candidatePeak;
+}
+
+/** A decaying note can resemble a subharmonic, as noise takes over, or its own second harmonic. */
+function isDecayArtifact(candidatePeak, heldPeak) {
+  if (candidatePeak.lag >= heldPeak.lag) return true;
   return (
-    frequencyHz <= MAX_FREQUENCY_HZ &&
-    MAINS_FREQUENCIES_HZ.every((mainsHz) => getDistanceCents(frequencyHz, mainsHz) > MAINS_TOLERANCE_CENTS)
+    isSameNote(2 * candidatePeak.lag, heldPeak.lag) &&
+    heldPeak.clarity > candidatePeak.clarity + FUNDAMENTAL_MARGIN
   );
 }
 
+/**
+ * Creates a detector of single notes from 36 to 2000 Hz.
+ * @param {number} sampleRate Hertz, 8000 or more.
+ * @returns {(samples: Float32Array) => PitchReading} Takes consecutive 50 ms chunks of mono PCM from -1 to 1.
+ */
 export function createPitchDetector(sampleRate) {
   if (!(sampleRate >= MIN_SAMPLE_RATE)) {
     throw new RangeError(`sampleRate must be at least ${MIN_SAMPLE_RATE}, received ${sampleRate}`);
   }
   const analysisWindow = createAnalysisWindow(sampleRate);
-  const findPeaks = createPeakFinder(WINDOW_SAMPLE_COUNT);
-  let heldPeriod = null;
-  let previousLevel = 0;
-  let chunksSinceAttack = Infinity;
-  let chunksSinceReading = 0;
-  let otherLag = null;
-  let otherChunkCount = 0;
+  const analyzePeriodicity = createPeriodicityAnalyzer(WINDOW_SAMPLE_COUNT);
+  // The last two windows, oldest first. An attack takes two chunks to fill a window.
+  let history = [];
+  // The window before the current attack, if it held a note.
+  let ringing = null;
+  let remainingAttackChunkCount = 0;
+  let heldPeriod = NaN;
+  let missedChunkCount = 0;
+  let pendingLag = NaN;
+  let pendingChunkCount = 0;
 
-  function selectPeak(peaks) {
-    let periodPeak = findPeriodPeak(peaks, analysisWindow.sampleRate / MIN_FREQUENCY_HZ);
-    if (periodPeak && !isNoteFrequency(analysisWindow.sampleRate / periodPeak.lag)) periodPeak = null;
-    if (heldPeriod === null) return periodPeak;
-    const heldPeak = findHeldPeak(peaks, heldPeriod);
-    if (!periodPeak || periodPeak === heldPeak) {
-      otherChunkCount = 0;
-      return heldPeak;
+  function updateAttack({ power }) {
+    const [earlier] = history;
+    if (earlier && power > earlier.power * ATTACK_POWER_RATIO) {
+      if (remainingAttackChunkCount === 0) ringing = earlier.hasNote ? earlier : null;
+      remainingAttackChunkCount = ATTACK_CHUNK_COUNT;
+    } else if (remainingAttackChunkCount > 0) {
+      remainingAttackChunkCount--;
     }
-    otherChunkCount = getDistanceCents(periodPeak.lag, otherLag) < SAME_NOTE_CENTS ? otherChunkCount + 1 : 1;
-    otherLag = periodPeak.lag;
-    if (chunksSinceAttack < ATTACK_CHUNK_COUNT) return periodPeak;
-    if (heldPeak && periodPeak.lag > heldPeak.lag) return heldPeak;
-    return otherChunkCount >= NOTE_CHANGE_CHUNK_COUNT ? periodPeak : heldPeak;
+  }
+
+  function selectPeak(periodicity, peaks) {
+    const candidatePeak = findCandidatePeak(peaks, analysisWindow.sampleRate, FIRST_PEAK_RATIO);
+    const heldPeak = peaks.find(
+      ({ lag, clarity }) => clarity >= HELD_NOTE_CLARITY && isSameNote(lag, heldPeriod),
+    );
+    if (remainingAttackChunkCount > 0 && ringing) {
+      return findPluckedPeak(candidatePeak, periodicity, ringing, analysisWindow.sampleRate) ?? heldPeak;
+    }
+    if (remainingAttackChunkCount > 0 || Number.isNaN(heldPeriod)) return candidatePeak ?? heldPeak;
+
+    // Without an attack, a different note has to persist before it replaces the held one.
+    const isNoteChange = candidatePeak && !(heldPeak && isDecayArtifact(candidatePeak, heldPeak));
+    const newLag = isNoteChange ? candidatePeak.lag : NaN;
+    pendingChunkCount = isSameNote(newLag, pendingLag) ? pendingChunkCount + 1 : 1;
+    pendingLag = newLag;
+    return pendingChunkCount >= NOTE_CHANGE_CHUNK_COUNT ? candidatePeak : heldPeak;
   }
 
   return (samples) => {
     analysisWindow.appendChunk(samples);
-    const { peaks, level } = findPeaks(analysisWindow.samples);
-    chunksSinceAttack = level > ATTACK_LEVEL_RATIO * previousLevel ? 0 : chunksSinceAttack + 1;
-    previousLevel = level;
-    const peak = level >= MIN_LEVEL ? selectPeak(peaks) : null;
-    if (!peak) {
-      if (++chunksSinceReading > NOTE_MEMORY_CHUNK_COUNT) heldPeriod = null;
-      return { frequencyHz: null, level };
-    }
-    chunksSinceReading = 0;
-    heldPeriod = refinePeriod(peak, peaks);
-    return { frequencyHz: analysisWindow.sampleRate / heldPeriod, level };
+    const periodicity = analyzePeriodicity(analysisWindow.samples);
+    const level = Math.sqrt(periodicity.power);
+    const peaks = findPeriodPeaks(periodicity);
+    updateAttack(periodicity);
+    const peak = level >= MIN_LEVEL ? selectPeak(periodicity, peaks) : undefined;
+    history = [...history.slice(-1), { ...periodicity, hasNote: peak !== undefined }];
+
+    missedChunkCount = peak ? 0 : missedChunkCount + 1;
+    if (peak) heldPeriod = refinePeriod(peak, peaks);
+    else if (missedChunkCount > NOTE_MEMORY_CHUNK_COUNT) heldPeriod = NaN;
+    return { frequencyHz: peak ? analysisWindow.sampleRate / heldPeriod : null, level };
   };
 }
