@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
@@ -49,7 +50,7 @@ export function usePitchListener({ isEnabled = true, onReading, onInterrupt }) {
   });
   useWakeLock(isListening);
   useEffect(() => {
-    if (!isListening) return undefined;
+    if (!isListening || AppState.currentState === 'background') return undefined;
     return pitchSource.startListening(handleReading, handleEnd).stopListening;
   }, [isListening, foregroundCount, pitchSource, handleReading, handleEnd]);
 

@@ -1,9 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { TEXT_VARIANTS } from '../constants/typography';
 import { useColors } from '../hooks/useColors';
+import MetronomeDock from './MetronomeDock';
 import { AUDIO_TOOL_ROUTES } from './routes/audioToolRoutes';
 import { GENERAL_ROUTES } from './routes/generalRoutes';
 import { PRACTICE_ROUTES } from './routes/practiceRoutes';
@@ -34,6 +35,7 @@ function createNavigationTheme(colors) {
 
 export default function RootNavigator() {
   const colors = useColors();
+  const navigationRef = useNavigationContainerRef();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
   const screenOptions = {
     headerTitleAlign: 'center',
@@ -45,12 +47,14 @@ export default function RootNavigator() {
     fullScreenGestureEnabled: false,
   };
   return (
-    <NavigationContainer theme={theme}>
-      <RootStack.Navigator initialRouteName="Home" screenOptions={screenOptions}>
-        {ROUTES.map((route) => (
-          <RootStack.Screen key={route.name} {...route} />
-        ))}
-      </RootStack.Navigator>
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <MetronomeDock navigationRef={navigationRef}>
+        <RootStack.Navigator initialRouteName="Home" screenOptions={screenOptions}>
+          {ROUTES.map((route) => (
+            <RootStack.Screen key={route.name} {...route} />
+          ))}
+        </RootStack.Navigator>
+      </MetronomeDock>
     </NavigationContainer>
   );
 }

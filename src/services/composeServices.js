@@ -1,5 +1,6 @@
 import { createSampleBank } from '../lib/audio/sampleBank';
 import { createAudioFocus } from './audio/audioFocus';
+import { createMetronome } from './metronome';
 import { createNotePlayer } from './notePlayer';
 import { createPitchSource } from './pitchSource';
 import { createSequencePlayer } from './sequencePlayer';
@@ -21,6 +22,7 @@ export function composeServices({ readSampleFile, ...adapters }) {
         if (!pitchSource.isListening()) haptics.triggerImpact();
       },
     },
+    metronome: createMetronome({ audioOutput, audioFocus }),
     notePlayer: createNotePlayer({ audioOutput, sampleBank }),
     createSequencePlayer: (onInterrupt) => createSequencePlayer({ audioOutput, audioFocus }, onInterrupt),
   };

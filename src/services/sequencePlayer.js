@@ -38,11 +38,11 @@ export function createSequencePlayer({ audioOutput, audioFocus }, onInterrupt) {
       // The queue ran out of chunks because JavaScript was blocked.
       startQueue(audioOutput.playQueue);
     } else if (status === 'failed') {
-      updateState({ isSoundUnavailable: true });
       startQueue(playSilentQueue);
+      updateState({ isSoundUnavailable: true });
     } else if (status === 'interrupted') {
-      pauseSequence();
       onInterrupt();
+      pauseSequence();
     }
   }
 

@@ -5,6 +5,10 @@ import { AppState } from 'react-native';
 // Shorter than the queued audio, so that a sequence refills its queue before it runs out.
 const MAX_CLOCK_STEP_SEC = 5;
 
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
 /** Advances the audio clock, and runs the rendering that results. */
 export async function advanceAudio({ audioOutput }, durationSec) {
   for (let remainingSec = durationSec; remainingSec > 0; remainingSec -= MAX_CLOCK_STEP_SEC) {
@@ -17,6 +21,7 @@ export async function advanceAudio({ audioOutput }, durationSec) {
 
 /** Sends "active", "inactive" or "background" to the current listeners of React Native's AppState mock. */
 export async function changeAppState(appState) {
+  AppState.currentState = appState;
   const { calls, results } = AppState.addEventListener.mock;
   const isSubscribed = (index) => results[index].value.remove.mock.calls.length === 0;
   await act(async () => {
