@@ -4,12 +4,15 @@ import {
   FLAT_NOTE_NAMES,
   formatShortNoteName,
   getPitchClass,
+  parseNoteName,
   PITCH_CLASSES,
   SHARP_NOTE_NAMES,
 } from './notes';
 
 /** @typedef {string} Degree An interval above a root as guitarists write it: "1", "b3", "#11", "bb7". */
 
+const NOTE_LETTERS = 'CDEFGAB';
+const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 const CHROMATIC_DEGREES = ['1', 'b2', '2', 'b3', '3', '4', '#4', '5', 'b6', '6', 'b7', '7'];
 const INTERVAL_NAMES = [
   'Octave',
@@ -59,6 +62,40 @@ export function getChromaticDegree(semitones) {
 }
 
 /**
+ * Returns the degree that has a given number and size: number 3 with 3 semitones is "b3".
+ * @param {number} degreeNumber 1-7.
+ * @param {number} semitones Any integer; reduced to one octave.
+ * @returns {Degree}
+ */
+export function formatDegree(degreeNumber, semitones) {
+  const alteration = getPitchClass(semitones - MAJOR_SCALE_SEMITONES[degreeNumber - 1] + 6) - 6;
+  return (alteration < 0 ? 'b' : '#').repeat(Math.abs(alteration)) + degreeNumber;
+}
+
+/**
+ * Returns the degree of a note above a root, within one octave. It is the inverse of `spellDegree`.
+ * @param {string} rootName
+ * @param {string} noteName
+ * @returns {Degree}
+ */
+export function getNoteDegree(rootName, noteName) {
+  const letterDistance = NOTE_LETTERS.indexOf(noteName[0]) - NOTE_LETTERS.indexOf(rootName[0]);
+  return formatDegree(((letterDistance + 7) % 7) + 1, parseNoteName(noteName) - parseNoteName(rootName));
+}
+
+/**
+ * Returns the intervals of the mode that starts on another note of a scale.
+ * @param {number[]} intervals Ascending semitones, 0-11.
+ * @param {number} startIndex 0 to `intervals.length - 1`.
+ * @returns {number[]} Ascending semitones above the new root.
+ */
+export function rotateIntervals(intervals, startIndex) {
+  return intervals.map((_, index) =>
+    getPitchClass(intervals[(startIndex + index) % intervals.length] - intervals[startIndex]),
+  );
+}
+
+/**
  * Returns the display name of an interval, reduced to one octave.
  * @param {number} semitones Any integer.
  * @returns {string}
@@ -84,6 +121,15 @@ export function spellDegree(rootName, degree) {
  */
 export function simplifyNoteName(noteName) {
   return Note.simplify(noteName);
+}
+
+/**
+ * Replaces a double accidental, which no chord symbol has, with the plain name. E# and Cb are kept.
+ * @param {string} noteName
+ * @returns {string}
+ */
+export function removeDoubleAccidental(noteName) {
+  return noteName.length > 2 ? simplifyNoteName(noteName) : noteName;
 }
 
 function countAccidentals(rootName, degrees) {
