@@ -9,7 +9,7 @@ const PIE_RADIUS = 15.5;
 const PIE_LABEL_RADIUS = 9;
 const RING_RADIUS = 18;
 const HIGHLIGHT_HALF_SIZE = 20.5;
-const DIMMED_OPACITY = 0.4;
+const DIMMED_RADIUS = 12;
 // Keeps the rings of adjacent strings apart at the compact string spacing.
 const COMPACT_SCALE = 0.84;
 
@@ -22,16 +22,25 @@ function createSlicePath(sliceIndex, sliceCount) {
   return `M0 0L${start}A${PIE_RADIUS} ${PIE_RADIUS} 0 0 1 ${end}Z`;
 }
 
+function getCenterAppearance({ fills, isCommon, isDimmed }, colors) {
+  if (isDimmed) {
+    return { radius: DIMMED_RADIUS, fill: colors.surface, stroke: colors.muted, textColor: colors.secondary };
+  }
+  if (isCommon)
+    return { radius: PIE_LABEL_RADIUS, fill: colors.text, stroke: colors.card, textColor: colors.card };
+  if (fills.length > 1) return { radius: PIE_LABEL_RADIUS, fill: colors.card, textColor: colors.text };
+  return { radius: RADIUS, fill: fills[0] ?? colors.accent, textColor: colors.onFill };
+}
+
 /** One dot on the fretboard. See FretMarker in Fretboard.js for the props. */
-function NoteMarker({ x, y, isCompact, label = '', fills, labelColor, isRoot, isHighlighted, isDimmed }) {
+function NoteMarker({ x, y, isCompact, ...marker }) {
+  const { label = '', fills = [], labelColor, isRoot, isHighlighted } = marker;
   const colors = useColors();
-  const isPie = fills?.length > 1;
+  const { radius, fill, stroke, textColor } = getCenterAppearance({ ...marker, fills }, colors);
+  const isPie = fills.length > 1;
   const maxLabelLength = isPie ? 1 : 3;
   return (
-    <G
-      transform={`translate(${x} ${y}) scale(${isCompact ? COMPACT_SCALE : 1})`}
-      opacity={isDimmed ? DIMMED_OPACITY : 1}
-    >
+    <G transform={`translate(${x} ${y}) scale(${isCompact ? COMPACT_SCALE : 1})`}>
       {isHighlighted && (
         <Rect
           x={-HIGHLIGHT_HALF_SIZE}
@@ -52,26 +61,18 @@ function NoteMarker({ x, y, isCompact, label = '', fills, labelColor, isRoot, is
         />
       )}
       {isPie &&
-        fills.map((fill, index) => (
+        fills.map((sliceFill, index) => (
           <Path
             key={index}
             testID="pie-slice"
             d={createSlicePath(index, fills.length)}
-            fill={fill}
+            fill={sliceFill}
             stroke={colors.card}
             strokeWidth={1.5}
           />
         ))}
-      <Circle
-        r={isPie ? PIE_LABEL_RADIUS : RADIUS}
-        fill={isPie ? colors.card : (fills?.[0] ?? colors.accent)}
-      />
-      <SvgLabel
-        x={0}
-        y={0}
-        size={label.length > maxLabelLength ? 'sm' : 'md'}
-        fill={labelColor ?? (isPie ? colors.text : colors.onFill)}
-      >
+      <Circle r={radius} fill={fill} stroke={stroke} />
+      <SvgLabel x={0} y={0} size={label.length > maxLabelLength ? 'sm' : 'md'} fill={labelColor ?? textColor}>
         {label}
       </SvgLabel>
     </G>
