@@ -138,6 +138,7 @@ export const SCALE_ROWS_BY_FAMILY = {
   Indian: [['Kafi Raga'], ['Malkos Raga', 'malkos raga', 'Malkauns'], ['Purvi Raga'], ['Todi Raga']],
   Exotic: [
     ['Enigmatic'],
+    ['Double Harmonic Lydian'],
     ['Flamenco'],
     ['Spanish Eight-Tone', 'spanish heptatonic'],
     ['Oriental'],

@@ -1,13 +1,21 @@
 import { normalizeMusicText } from '../text';
 import { parseChordSymbol } from './chordSymbols';
 
-// A separator inside the parentheses of a suffix, as in "C7(b9, #11)", does not end the token.
-const TOKEN_PATTERN = /[^\s,;|、()](?:\([^()]{0,20}\)|[^\s,;|、)])*|\([#b+-]\d[^()]{0,20}\)/g;
-const PUNCTUATION_TOKEN_PATTERN = /^[-.>→·&]+$/;
-const ENCLOSING_PUNCTUATION_PATTERN = /^["'“‘[]+|["'”’\].]+$/g;
+// A space or a comma inside the parentheses of a suffix, as in "C7(b9, #11)", does not end the word.
+const WORD_PATTERN = /[^\s,;|、()](?:\([^()]{0,20}\)|[^\s,;|、)])*|\([#b+-]\d[^()]{0,20}\)|[,;|、\n]/g;
+const SEPARATOR_PATTERN = /^[-,;|、\n>→·&]*$/;
+const ENCLOSING_PUNCTUATION_PATTERN = /^["'“‘[]{1,3}|["'”’\].]{1,3}$/g;
 const DASH_BEFORE_NOTE_PATTERN = /(?:->?|→)(?=[A-Ga-g])/;
 const MAX_LISTED_TOKEN_COUNT = 3;
 const MAX_LISTED_TOKEN_LENGTH = 16;
+
+function splitTokens(text) {
+  const words =
+    normalizeMusicText(text)
+      .replace(/ ?\/ ?/g, '/')
+      .match(WORD_PATTERN) ?? [];
+  return words.map((word) => word.replace(ENCLOSING_PUNCTUATION_PATTERN, ''));
+}
 
 /** Returns the chords of "Am7" or "C-G-Am", or null. */
 function parseToken(token) {
@@ -24,26 +32,19 @@ function parseToken(token) {
  * @returns {{ chords: import('./chordSymbols').ParsedChord[], invalidTokens: string[] }} Both in input order.
  */
 export function parseChordList(text) {
-  const tokens = (
-    normalizeMusicText(text)
-      .replace(/\s+/g, ' ')
-      .replace(/ ?\/ ?/g, '/')
-      .match(TOKEN_PATTERN) ?? []
-  )
-    .filter((token) => !PUNCTUATION_TOKEN_PATTERN.test(token))
-    .map((token) => token.replace(ENCLOSING_PUNCTUATION_PATTERN, ''))
-    .filter(Boolean);
   const chords = [];
   const invalidTokens = [];
   let previousChord = null;
-  for (const token of tokens) {
+  for (const token of splitTokens(text)) {
+    const continuedChord = previousChord && parseChordSymbol(`${previousChord.symbol} ${token}`);
+    previousChord = null;
+    if (SEPARATOR_PATTERN.test(token)) continue;
+
     const tokenChords = parseToken(token);
-    const continuedChord =
-      !tokenChords && previousChord && parseChordSymbol(`${previousChord.symbol} ${token}`);
     if (tokenChords) chords.push(...tokenChords);
     else if (continuedChord) chords[chords.length - 1] = continuedChord;
     else invalidTokens.push(token);
-    previousChord = tokenChords || continuedChord ? chords.at(-1) : null;
+    if (tokenChords || continuedChord) previousChord = chords.at(-1);
   }
   return { chords, invalidTokens };
 }
