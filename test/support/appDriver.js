@@ -52,12 +52,7 @@ export const pressButton = (name) => pressControl('button', name);
 export const selectOption = (name) => pressControl('radio', name);
 export const toggleCheckbox = (name) => pressControl('checkbox', name);
 export const selectTab = (name) => pressControl('tab', name);
-
-export async function toggleSwitch(name) {
-  const control = screen.getByRole('switch', { name });
-  fireEvent(control, 'valueChange', !control.props.value);
-  await advanceTime();
-}
+export const toggleSwitch = (name) => pressControl('switch', name);
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -10,7 +10,8 @@ const MAX_FRET_DISTANCE = 4;
 /**
  * Finds every close-voiced shape of a three-note chord on three adjacent strings.
  * @param {number} rootPitchClass 0-11.
- * @param {import('../theory/degrees').Degree[]} degrees Three ascending degrees within one octave.
+ * @param {import('../theory/degrees').Degree[]} degrees Three ascending degrees within one octave, or two for
+ *   a power chord, whose bass is doubled.
  * @param {object} options
  * @param {string} options.stringSet One of STRING_SETS, such as "1-2-3".
  * @param {number[]} [options.tuningPitches] Six MIDI numbers, low E first.
@@ -32,8 +33,9 @@ export function findTriadShapes(
     if (inversion === -1) continue;
 
     const frets = [...MUTED_FRETS];
+    let pitch = bassPitch;
     for (let voiceIndex = 0; voiceIndex < 3; voiceIndex++) {
-      const pitch = bassPitch + getPitchClass(pitchClasses[(inversion + voiceIndex) % 3] - bassPitch);
+      pitch += getPitchClass(pitchClasses[(inversion + voiceIndex) % pitchClasses.length] - pitch);
       frets[bassStringIndex + voiceIndex] = pitch - tuningPitches[bassStringIndex + voiceIndex];
     }
     const { startFret, endFret } = getFrettedRange(frets);
