@@ -9,8 +9,14 @@ HTMLElement.prototype.getScrollableNode = function getScrollableNode() {
   return this;
 };
 
-// A phone draws no focus ring around a text input.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+// A phone draws no focus ring around a text input, and applies `thumbColor` to a switch that is on.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  `<style>
+    input, textarea { outline: none; }
+    div:has(+ input[role="switch"]) { background-color: white !important; }
+  </style>`,
+);
 
 // An empty icon stops the browser from requesting /favicon.ico.
 document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">');

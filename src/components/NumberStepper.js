@@ -5,7 +5,16 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** The buttons are labelled "Decrease <label>" and "Increase <label>". `text` replaces the displayed value. */
-export default function NumberStepper({ label, value, min, max, step = 1, text = String(value), onChange }) {
+export default function NumberStepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  text = String(value),
+  unit,
+  onChange,
+}) {
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -15,15 +24,21 @@ export default function NumberStepper({ label, value, min, max, step = 1, text =
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText
-        variant="number"
-        isCentered
-        aria-label={`${label} ${text}`}
-        aria-live="polite"
-        style={styles.value}
-      >
-        {text}
-      </AppText>
+      <View style={styles.value}>
+        <AppText
+          variant="number"
+          isCentered
+          aria-label={[label, text, unit].filter(Boolean).join(' ')}
+          aria-live="polite"
+        >
+          {text}
+        </AppText>
+        {unit && (
+          <AppText variant="tabLabel" color="muted" isCentered aria-hidden>
+            {unit}
+          </AppText>
+        )}
+      </View>
       <IconButton
         icon="add"
         label={`Increase ${label}`}

@@ -1,12 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { SPACE } from '../constants/layout';
+import { useStyles } from '../hooks/useStyles';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import AppText from './AppText';
 import InlineGroup from './InlineGroup';
 import ScreenFrame from './ScreenFrame';
 
 function ScrollingControls({ style, children }) {
+  const styles = useStyles(createStyles);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -29,6 +31,7 @@ function ScrollingControls({ style, children }) {
  * There the fretboard fills the window, so `summary` states the result in one line above it.
  */
 export default function ToolLayout({ header, diagram, fretboard, summary, list, footer, children }) {
+  const styles = useStyles(createStyles);
   const { isLandscape } = useWindowLayout();
   const headerView = header && <View style={styles.header}>{header}</View>;
   const footerView = footer && <InlineGroup style={styles.footer}>{footer}</InlineGroup>;
@@ -77,7 +80,7 @@ export default function ToolLayout({ header, diagram, fretboard, summary, list, 
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = (colors) => ({
   fill: { flex: 1 },
   contentHeight: { flexGrow: 0 },
   columns: { flexDirection: 'row' },
@@ -87,5 +90,11 @@ const styles = StyleSheet.create({
   fretboard: { paddingTop: SPACE.sm },
   landscapeFretboard: { marginHorizontal: -SPACE.md, marginTop: -SPACE.xs, gap: SPACE.xs },
   controls: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
-  footer: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  // The rule shows that the controls scroll beneath the footer.
+  footer: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -4,6 +4,7 @@ import {
   chooseRootName,
   getChromaticDegree,
   getDegreeSemitones,
+  removeDoubleAccidental,
   simplifyNoteName,
   spellDegree,
 } from './degrees';
@@ -97,8 +98,7 @@ function spellBass({ rootName, rootPitchClass, noteNames, template }, bassPitchC
   const semitones = getPitchClass(bassPitchClass - rootPitchClass);
   const chordToneName = noteNames[template.intervals.findIndex((interval) => interval % 12 === semitones)];
   if (!chordToneName) return simplifyNoteName(spellDegree(rootName, getChromaticDegree(semitones)));
-  const hasDoubleAccidental = chordToneName.length > 2;
-  return hasDoubleAccidental ? simplifyNoteName(chordToneName) : chordToneName;
+  return removeDoubleAccidental(chordToneName);
 }
 
 function setSlashBass(match, bassPitchClass, tier) {
