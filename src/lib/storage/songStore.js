@@ -49,8 +49,8 @@ export function createSongStore(options) {
   }
 
   async function deleteSong(id) {
-    const isWritten = await listStore.updateValue((records) => removeRecord(records, id));
     unwrittenTexts.delete(id);
+    const isWritten = await listStore.updateValue((records) => removeRecord(records, id));
     if (isWritten) await keyValueStore.removeItem(getTextKey(id)).catch(() => onError('writeFailed'));
     return isWritten;
   }
