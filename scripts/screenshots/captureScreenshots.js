@@ -18,6 +18,7 @@ import {
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_TIMEOUT_MS = 700;
 const ACTION_TIMEOUT_MS = 15_000;
+const MAX_MESSAGE_LENGTH = 300;
 const SMALL = { width: 360, height: 640 };
 const LARGE = { width: 390, height: 844 };
 const VARIANTS = {
@@ -87,7 +88,7 @@ async function captureScreenshots() {
       variantNames.map(async (variantName) => {
         const path = join(OUTPUT_DIRECTORY, `${sceneName}.${variantName}.png`);
         for (const message of await captureScene(browser, url, driveScene, VARIANTS[variantName], path)) {
-          console.error(`${path}: ${message}`);
+          console.error(`${path}: ${message.slice(0, MAX_MESSAGE_LENGTH)}`);
           process.exitCode = 1;
         }
       }),

@@ -1,7 +1,12 @@
+/** The body of a character class: characters of zero width that web pages and word processors insert. */
+export const INVISIBLE_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
+/** The body of a character class: the hyphen and its typographic variants. */
+export const DASH_CHARACTERS = '\\-\\u2010-\\u2015\\u2212';
+
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 const NON_ASCII_PATTERN = /[^ -~]/;
-const INVISIBLE_PATTERN = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]|\uFE0E|\uFE0F/g;
-const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+const INVISIBLE_PATTERN = new RegExp(`[${INVISIBLE_CHARACTERS}]|\\uFE0E|\\uFE0F`, 'g');
+const DASH_PATTERN = new RegExp(`[${DASH_CHARACTERS}]`, 'g');
 const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;
 const SEARCH_PUNCTUATION_PATTERN = /[-'‘’`"“”.,()]/g;
 

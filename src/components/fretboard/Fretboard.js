@@ -13,6 +13,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createRange } from '../../lib/collections';
+import { getStringNumber } from '../../lib/guitar/strings';
 import { spellTuning } from '../../lib/guitar/tunings';
 import FretCells from './FretCells';
 import { createGeometry, FRET_NUMBER_HEIGHT, getRangeBounds, OPEN_COLUMN_WIDTH } from './geometry';
@@ -51,6 +52,7 @@ const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
  * @param {FretRange} [props.tintedRange]
  * @param {number[]} [props.mutedStrings] String numbers marked with ×.
  * @param {boolean} [props.hidesNoteNames] Omits note names from the cell labels, for drills.
+ * @param {boolean} [props.showsStringNumbers] Labels an open string "3 G" instead of "G".
  * @param {number[]} [props.tuningPitches] Overrides the setting.
  * @param {number} [props.fretCount] Overrides the setting.
  */
@@ -62,6 +64,7 @@ function Fretboard({
   tintedRange,
   mutedStrings = [],
   hidesNoteNames = false,
+  showsStringNumbers = false,
   ...overrides
 }) {
   const colors = useColors();
@@ -82,6 +85,9 @@ function Fretboard({
   });
 
   const height = geometry.neckHeight + FRET_NUMBER_HEIGHT;
+  const stringNames = spellTuning(tuningPitches, enharmonicDefault).map((name, stringIndex) =>
+    showsStringNumbers ? `${getStringNumber(stringIndex)} ${name}` : name,
+  );
   const openMarkers = markers.filter(({ fret }) => fret === 0);
   const neckMarkers = markers.filter(({ fret }) => fret > 0 && fret <= fretCount);
   const cellProps = {
@@ -111,11 +117,7 @@ function Fretboard({
       >
         <View>
           <Svg width={OPEN_COLUMN_WIDTH} height={height} aria-hidden>
-            <OpenStringLabels
-              geometry={geometry}
-              stringNames={spellTuning(tuningPitches, enharmonicDefault)}
-              mutedStrings={mutedStrings}
-            />
+            <OpenStringLabels geometry={geometry} stringNames={stringNames} mutedStrings={mutedStrings} />
             {openMarkers.map(renderMarker)}
           </Svg>
           {onPressCell && <FretCells frets={[0]} markers={openMarkers} {...cellProps} />}
