@@ -80,7 +80,9 @@ export async function pressFrets(frets) {
 export async function goBack() {
   const stack = screen.UNSAFE_getByType('RNSScreenStack');
   const screens = stack.findAll((node) => node.type === 'RNSScreen', { deep: false });
-  act(() => screens.at(-1).props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = screens.at(-1).props;
+  const emitEvent = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+  act(() => emitEvent({ nativeEvent: { dismissCount: 1 } }));
   await advanceTime();
 }
 
