@@ -22,8 +22,11 @@ const HELD_NOTE_CLARITY = 0.4;
 const FIRST_PEAK_RATIO = 0.95;
 // Lower, because the subtraction of a ringing note is approximate.
 const RESIDUAL_FIRST_PEAK_RATIO = 0.85;
-// The clarity by which a note exceeds its own second harmonic while any of its fundamental remains.
+// The clarity by which a note exceeds its own harmonic while any of its fundamental remains.
 const FUNDAMENTAL_MARGIN = 0.003;
+const MAX_DOMINANT_HARMONIC = 3;
+// The clarity by which the octave below must exceed a held note to count as a new one.
+const LOWER_OCTAVE_MARGIN = 0.2;
 const SAME_NOTE_CENTS = 60;
 
 const ATTACK_POWER_RATIO = 1.7;
@@ -61,13 +64,13 @@ function findPluckedPeak(candidatePeak, mixture, ringing, sampleRate) {
   return findCandidatePeak(findPeriodPeaks(residual), sampleRate, RESIDUAL_FIRST_PEAK_RATIO) ?? candidatePeak;
 }
 
-/** A decaying note can resemble a subharmonic, as noise takes over, or its own second harmonic. */
+/** A decaying note can resemble one of its harmonics or, as other sounds take over, a subharmonic. */
 function isDecayArtifact(candidatePeak, heldPeak) {
+  const clarityGain = candidatePeak.clarity - heldPeak.clarity;
+  if (isSameNote(candidatePeak.lag, 2 * heldPeak.lag)) return clarityGain < LOWER_OCTAVE_MARGIN;
   if (candidatePeak.lag >= heldPeak.lag) return true;
-  return (
-    isSameNote(2 * candidatePeak.lag, heldPeak.lag) &&
-    heldPeak.clarity > candidatePeak.clarity + FUNDAMENTAL_MARGIN
-  );
+  const harmonicNumber = Math.round(heldPeak.lag / candidatePeak.lag);
+  return harmonicNumber <= MAX_DOMINANT_HARMONIC && clarityGain < -FUNDAMENTAL_MARGIN;
 }
 
 /**
@@ -82,10 +85,11 @@ export function createPitchDetector(sampleRate) {
   const analysisWindow = createAnalysisWindow(sampleRate);
   const analyzePeriodicity = createPeriodicityAnalyzer(WINDOW_SAMPLE_COUNT);
   // The last two windows, oldest first. An attack takes two chunks to fill a window.
-  let history = [];
+  let history = [{ power: 0, hasNote: false }];
   // The window before the current attack, if it held a note.
   let ringing = null;
   let remainingAttackChunkCount = 0;
+  // NaN stands for no note: it is not the same note as any lag.
   let heldPeriod = NaN;
   let missedChunkCount = 0;
   let pendingLag = NaN;
@@ -93,7 +97,7 @@ export function createPitchDetector(sampleRate) {
 
   function updateAttack({ power }) {
     const [earlier] = history;
-    if (earlier && power > earlier.power * ATTACK_POWER_RATIO) {
+    if (power > earlier.power * ATTACK_POWER_RATIO) {
       if (remainingAttackChunkCount === 0) ringing = earlier.hasNote ? earlier : null;
       remainingAttackChunkCount = ATTACK_CHUNK_COUNT;
     } else if (remainingAttackChunkCount > 0) {
@@ -107,7 +111,9 @@ export function createPitchDetector(sampleRate) {
       ({ lag, clarity }) => clarity >= HELD_NOTE_CLARITY && isSameNote(lag, heldPeriod),
     );
     if (remainingAttackChunkCount > 0 && ringing) {
-      return findPluckedPeak(candidatePeak, periodicity, ringing, analysisWindow.sampleRate) ?? heldPeak;
+      const pluckedPeak = findPluckedPeak(candidatePeak, periodicity, ringing, analysisWindow.sampleRate);
+      // The subtraction identifies the note but shifts its lag, so the measured peak is used.
+      return peaks.find(({ lag }) => isSameNote(lag, pluckedPeak?.lag)) ?? heldPeak;
     }
     if (remainingAttackChunkCount > 0 || Number.isNaN(heldPeriod)) return candidatePeak ?? heldPeak;
 
