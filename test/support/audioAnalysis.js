@@ -30,3 +30,10 @@ export function findOnsets(samples) {
   }
   return onsets;
 }
+
+/** Returns the times of the first `onsetCount` onsets, in whole milliseconds. */
+export function listOnsetTimesMs(samples, onsetCount) {
+  return findOnsets(samples)
+    .slice(0, onsetCount)
+    .map(({ startSec }) => Math.round(startSec * 1000));
+}

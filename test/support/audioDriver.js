@@ -31,3 +31,8 @@ export async function changeAppState(appState) {
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
+
+/** Sends a sine tone to the microphone. A frequency of 0 is silence. */
+export async function playTone({ microphone }, frequencyHz, durationSec = 1) {
+  await act(async () => microphone.replayTone(frequencyHz, durationSec));
+}

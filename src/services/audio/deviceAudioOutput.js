@@ -29,8 +29,8 @@ const PLAYER_OPTIONS = {
 };
 // Loops and queues run for a long time, and their listeners extrapolate between events.
 const LONG_UPDATE_INTERVAL_MS = 100;
-// A smaller decrease of `currentTime` is jitter rather than the start of a repetition.
-const MIN_LOOP_REWIND_SEC = 1;
+// A smaller difference between two reported positions is normal progress or jitter.
+const MIN_POSITION_JUMP_SEC = 1;
 
 /** Starts a native player or playlist, and translates its status events until `task` finishes. */
 function startNativePlayback(task, playable, statusEventName, getPositionSec) {
@@ -41,9 +41,8 @@ function startNativePlayback(task, playable, statusEventName, getPositionSec) {
     else if (status.didJustFinish) task.finishTask('ended');
     else detector.handleStatus(status);
     // An iOS playlist reports NaN between two items.
-    if (status.playing && Number.isFinite(status.currentTime)) {
-      task.emitEvent({ status: 'playing', positionSec: getPositionSec(status) });
-    }
+    const positionSec = status.playing && Number.isFinite(status.currentTime) ? getPositionSec(status) : null;
+    if (positionSec !== null) task.emitEvent({ status: 'playing', positionSec });
   });
   task.addCleanup(() => subscription.remove());
   playable.play();
@@ -91,7 +90,7 @@ export function createDeviceAudioOutput(audioSession) {
     let previousTimeSec = 0;
 
     function getPositionSec({ currentTime }) {
-      if (previousTimeSec - currentTime > MIN_LOOP_REWIND_SEC) repetitionCount++;
+      if (previousTimeSec - currentTime > MIN_POSITION_JUMP_SEC) repetitionCount++;
       previousTimeSec = currentTime;
       return (repetitionCount * samples.length) / SAMPLE_RATE + currentTime;
     }
@@ -115,6 +114,15 @@ export function createDeviceAudioOutput(audioSession) {
     const chunkStartIndexes = [];
     let sampleCount = 0;
     let playlist = null;
+    let previousPositionSec = 0;
+
+    function getPositionSec({ currentIndex, currentTime }) {
+      const positionSec = chunkStartIndexes[currentIndex] / SAMPLE_RATE + currentTime;
+      // iOS reads the two fields at different moments, so a new index can come with the previous item's time.
+      const isJump = positionSec - previousPositionSec > MIN_POSITION_JUMP_SEC;
+      previousPositionSec = positionSec;
+      return isJump ? null : positionSec;
+    }
 
     function releaseFilesBefore(endIndex) {
       for (const [chunkIndex, { releaseFile }] of files) {
@@ -149,12 +157,7 @@ export function createDeviceAudioOutput(audioSession) {
         releaseFilesBefore(currentIndex),
       );
       task.addCleanup(() => subscription.remove());
-      startNativePlayback(
-        task,
-        playlist,
-        'playlistStatusUpdate',
-        ({ currentIndex, currentTime }) => chunkStartIndexes[currentIndex] / SAMPLE_RATE + currentTime,
-      );
+      startNativePlayback(task, playlist, 'playlistStatusUpdate', getPositionSec);
     });
     return { appendChunk, stopPlayback: () => task.finishTask('ended') };
   }
