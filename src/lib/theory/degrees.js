@@ -30,6 +30,8 @@ const INTERVAL_NAMES = [
 ];
 
 const intervalsByDegree = new Map();
+// A key picker spells up to 200 notes per render. There are only a few dozen roots and degrees.
+const noteNamesByKey = new Map();
 
 /** Returns tonal's interval object for a degree. */
 function getDegreeInterval(degree) {
@@ -111,7 +113,10 @@ export function getIntervalName(semitones) {
  * @returns {string}
  */
 export function spellDegree(rootName, degree) {
-  return Note.transpose(rootName, getDegreeInterval(degree).name);
+  const key = `${rootName} ${degree}`;
+  if (!noteNamesByKey.has(key))
+    noteNamesByKey.set(key, Note.transpose(rootName, getDegreeInterval(degree).name));
+  return noteNamesByKey.get(key);
 }
 
 /**

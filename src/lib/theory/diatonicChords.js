@@ -32,7 +32,7 @@ export function buildDiatonicChords(rootName, scale, { noteCount = 3 } = {}) {
     const suffix = findChordTemplate({ stackDegrees: degrees }).symbol;
     return {
       symbol: removeDoubleAccidental(chordRootName) + suffix,
-      numeral: formatNumeral(rootName, { rootName: chordRootName, suffix, degrees }),
+      numeral: formatNumeral(scale.degrees[index], { suffix, degrees }),
       rootName: chordRootName,
       suffix,
       degrees,
