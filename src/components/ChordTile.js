@@ -1,37 +1,28 @@
+import { getTintColor } from '../constants/colors';
 import { RADIUS, SPACE } from '../constants/layout';
 import { useStyles } from '../hooks/useStyles';
-import AppText from './AppText';
 import { createCardStyle } from './Card';
+import ChordCaption from './ChordCaption';
 import Touchable from './Touchable';
 
-/** A pressable chord symbol below its Roman numeral. `caption` is an optional third line. */
+/** A pressable ChordCaption. A selected tile that is not filled is outlined and tinted. */
 export default function ChordTile({
   symbol,
   numeral,
-  caption,
+  detail,
   isSelected = false,
+  isFilled = isSelected,
   style,
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
-  const captionColor = isSelected ? 'onFill' : 'muted';
   return (
     <Touchable
       aria-selected={isSelected}
-      style={[styles.tile, isSelected && styles.selected, style]}
+      style={[styles.tile, isSelected && styles.selected, isFilled && styles.filled, style]}
       {...touchableProps}
     >
-      <AppText variant="caption" color={captionColor}>
-        {numeral}
-      </AppText>
-      <AppText variant="chip" color={isSelected ? 'onFill' : 'text'}>
-        {symbol}
-      </AppText>
-      {caption ? (
-        <AppText variant="tabLabel" color={captionColor}>
-          {caption}
-        </AppText>
-      ) : null}
+      <ChordCaption symbol={symbol} numeral={numeral} detail={detail} isOnFill={isFilled} />
     </Touchable>
   );
 }
@@ -43,5 +34,6 @@ const createStyles = (colors) => ({
     paddingHorizontal: SPACE.xs,
     paddingVertical: 6,
   },
-  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  selected: { backgroundColor: getTintColor(colors.accent), borderColor: colors.accent },
+  filled: { backgroundColor: colors.accent },
 });

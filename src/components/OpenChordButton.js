@@ -8,7 +8,6 @@ export default function OpenChordButton({ symbol }) {
     <Button
       title="Shapes"
       label={`Open ${symbol} in Chord Master`}
-      icon="library-outline"
       variant="secondary"
       isFlexible
       onPress={() => openChord(symbol)}

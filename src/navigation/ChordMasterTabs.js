@@ -26,6 +26,12 @@ const TABS = [
     getComponent: () => require('../screens/chordMaster/TriadsScreen').default,
   },
   {
+    name: 'Progressions',
+    title: 'Progressions',
+    icon: 'musical-notes',
+    getComponent: () => require('../screens/progressions/ProgressionsScreen').default,
+  },
+  {
     name: 'MyChords',
     title: 'My Chords',
     icon: 'bookmark',

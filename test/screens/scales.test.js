@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DARK_COLORS } from '../../src/constants/colors';
 import {
-  advanceTime,
   openTool,
   pressButton,
   pressFret,
@@ -13,7 +12,7 @@ import {
   typeText,
 } from '../support/appDriver';
 import { advanceAudio } from '../support/audioDriver';
-import { addComparisonItem, getMarker, selectScale } from '../support/scalesDriver';
+import { addComparisonItem, getMarker, selectScale, submitName } from '../support/scalesDriver';
 
 describe('Scales', () => {
   test('shows the notes and the formula of the selected scale', async () => {
@@ -137,9 +136,7 @@ describe('Scale Sharing', () => {
 
   async function saveComparison(name) {
     await pressButton('Save comparison');
-    await typeText('Name', name);
-    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
-    await advanceTime();
+    await submitName(name);
   }
 
   test('keeps the colors of the other items when one is removed', async () => {

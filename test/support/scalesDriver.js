@@ -1,8 +1,8 @@
-// Operates the controls that the scale tools share.
-import { screen } from '@testing-library/react-native';
+// Operates the controls that the scale and progression tools share.
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import Fretboard from '../../src/components/fretboard/Fretboard';
-import { pressButton, selectOption, typeText } from './appDriver';
+import { advanceTime, pressButton, selectOption, typeText } from './appDriver';
 
 export async function selectScale(name) {
   await pressButton(/^Scale: /);
@@ -16,6 +16,13 @@ export async function addComparisonItem(kind, rootName) {
   await selectOption(kind);
   await selectOption(`Root ${rootName}`);
   await pressButton(/^Show /);
+}
+
+/** Completes an open NameSheet with the keyboard's return key. */
+export async function submitName(name) {
+  await typeText('Name', name);
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  await advanceTime();
 }
 
 /** Returns the FretMarker drawn at a position of the newest fretboard, or undefined. */

@@ -52,7 +52,7 @@ export default function CircleOfFifthsScreen() {
           <Button
             title="Scale"
             label={`Open ${title} in Scales`}
-            icon="analytics-outline"
+
             variant="secondary"
             isFlexible
             onPress={() => openScale(mode)}

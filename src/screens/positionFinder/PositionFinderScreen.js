@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AnchorStepper from '../../components/AnchorStepper';
 import AppText from '../../components/AppText';
 import ChipRow from '../../components/ChipRow';
 import ToneFretboard from '../../components/fretboard/ToneFretboard';
 import InlineGroup from '../../components/InlineGroup';
 import InlineMessage from '../../components/InlineMessage';
 import KeyScalePicker from '../../components/KeyScalePicker';
-import NumberStepper from '../../components/NumberStepper';
 import PlayButton from '../../components/PlayButton';
 import ScaleToneTable from '../../components/ScaleToneTable';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -64,14 +64,7 @@ export default function PositionFinderScreen() {
       }
       footer={
         <>
-          <NumberStepper
-            label="Anchor"
-            text={`Fret ${query.anchorFret}`}
-            value={query.anchorFret}
-            min={0}
-            max={fretCount}
-            onChange={moveAnchor}
-          />
+          <AnchorStepper anchorFret={query.anchorFret} onChange={moveAnchor} />
           <PlayButton isFlexible {...buttonProps} />
         </>
       }
