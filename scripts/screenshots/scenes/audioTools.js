@@ -29,6 +29,10 @@ export const SCENES = {
     await openListeningTuner(app, settings, 'Tune down');
     await app.toggleCheckbox('Lock string 5, Ab2');
   },
+  'tuner-reference-note': async (app) => {
+    await SCENES['tuner-guided'](app);
+    await app.pressButton('Hear A2');
+  },
   'metronome-playing': startMetronome,
   'metronome-twelve-beats': async (app) => {
     await app.launchApp({ settings: { lastBeatsPerMeasure: 12, lastBpm: 208 } });

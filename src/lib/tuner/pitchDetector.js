@@ -18,6 +18,8 @@ const MIN_LEVEL = 0.00003;
 const NEW_NOTE_CLARITY = 0.8;
 // Lower, so that a note is followed while it decays into the noise of the room.
 const HELD_NOTE_CLARITY = 0.4;
+// Hum can have a peak that clear as well, so a note that no window suggests by itself is dropped after 1 s.
+const MAX_UNCLEAR_CHUNK_COUNT = 20;
 // Every multiple of the period correlates about equally, so the first peak near the highest one is the period.
 const FIRST_PEAK_RATIO = 0.95;
 // Lower, because the subtraction of a ringing note is approximate.
@@ -92,6 +94,7 @@ export function createPitchDetector(sampleRate) {
   // NaN stands for no note: it is not the same note as any lag.
   let heldPeriod = NaN;
   let missedChunkCount = 0;
+  let unclearChunkCount = 0;
   let pendingLag = NaN;
   let pendingChunkCount = 0;
 
@@ -107,6 +110,8 @@ export function createPitchDetector(sampleRate) {
 
   function selectPeak(periodicity, peaks) {
     const candidatePeak = findCandidatePeak(peaks, analysisWindow.sampleRate, FIRST_PEAK_RATIO);
+    unclearChunkCount = candidatePeak || remainingAttackChunkCount > 0 ? 0 : unclearChunkCount + 1;
+    if (unclearChunkCount > MAX_UNCLEAR_CHUNK_COUNT) return undefined;
     const heldPeak = peaks.find(
       ({ lag, clarity }) => clarity >= HELD_NOTE_CLARITY && isSameNote(lag, heldPeriod),
     );

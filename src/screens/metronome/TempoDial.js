@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,7 +15,7 @@ const TURN_DURATION_MS = 120;
 // Near the center, a small movement would be a large angle.
 const MIN_TOUCH_RADIUS = 20;
 
-function DialFace({ size }) {
+const DialFace = memo(function DialFace({ size }) {
   const colors = useColors();
   const center = size / 2;
   const tickRadius = center - 15;
@@ -42,7 +42,7 @@ function DialFace({ size }) {
       <Circle cx={center} cy={center - tickRadius} r={8} fill={colors.accent} />
     </Svg>
   );
-}
+});
 
 /** A wheel that turns with the finger: clockwise is faster. `onChange` must have a stable identity. */
 export default function TempoDial({ size, bpm, onChange }) {
@@ -57,7 +57,6 @@ export default function TempoDial({ size, bpm, onChange }) {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('tempoDial')
         .minDistance(2)
         .onStart(() => isTurning.set(true))
         .onChange(({ x, y, changeX, changeY }) => {
