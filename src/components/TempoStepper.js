@@ -6,11 +6,11 @@ import Touchable from './Touchable';
 
 const COARSE_STEP_BPM = 10;
 
-/** Sets a tempo in steps of 1 and of 10 BPM. */
-export default function TempoStepper({ bpm, min, max, onChange }) {
+/** Sets a tempo in steps of 1 and of 10 BPM. The buttons are labelled like "Increase <label> by 10". */
+export default function TempoStepper({ label = 'tempo', bpm, min, max, onChange }) {
   const renderCoarseButton = (verb, sign, targetBpm) => (
     <Touchable
-      label={`${verb} tempo by ${COARSE_STEP_BPM}`}
+      label={`${verb} ${label} by ${COARSE_STEP_BPM}`}
       isDisabled={targetBpm === bpm}
       onPress={() => onChange(targetBpm)}
     >
@@ -22,7 +22,7 @@ export default function TempoStepper({ bpm, min, max, onChange }) {
   return (
     <View style={styles.stepper}>
       {renderCoarseButton('Decrease', '−', Math.max(min, bpm - COARSE_STEP_BPM))}
-      <NumberStepper label="tempo" value={bpm} unit="BPM" min={min} max={max} onChange={onChange} />
+      <NumberStepper label={label} value={bpm} unit="BPM" min={min} max={max} onChange={onChange} />
       {renderCoarseButton('Increase', '+', Math.min(max, bpm + COARSE_STEP_BPM))}
     </View>
   );
