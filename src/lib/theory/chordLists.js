@@ -2,10 +2,11 @@ import { normalizeMusicText } from '../text';
 import { parseChordSymbol } from './chordSymbols';
 
 // A space or a comma inside the parentheses of a suffix, as in "C7(b9, #11)", does not end the word.
-const WORD_PATTERN = /[^\s,;|、()](?:\([^()]{0,20}\)|[^\s,;|、)])*|\([#b+-]\d[^()]{0,20}\)|[,;|、\n]/g;
+const WORD_PATTERN = /[^\s,;|、()](?:\([^()]{0,20}\)|[^\s,;|、)])*|\([#b+-]?\d[^()]{0,20}\)|[,;|、\n]/g;
 const SEPARATOR_PATTERN = /^[-,;|、\n>→·&]*$/;
 const ENCLOSING_PUNCTUATION_PATTERN = /^["'“‘[]{1,3}|["'”’\].]{1,3}$/g;
 const DASH_BEFORE_NOTE_PATTERN = /(?:->?|→)(?=[A-Ga-g])/;
+const FLAT_ALTERATION_PATTERN = /^b(5|9|13)/;
 const MAX_LISTED_TOKEN_COUNT = 3;
 const MAX_LISTED_TOKEN_LENGTH = 16;
 
@@ -40,7 +41,9 @@ export function parseChordList(text) {
     previousChord = null;
     if (SEPARATOR_PATTERN.test(token)) continue;
 
-    const tokenChords = parseToken(token);
+    // "b5" is also the power chord B5, but not in "Am7 b5".
+    const isAlteration = FLAT_ALTERATION_PATTERN.test(token) && continuedChord?.suffix.includes('7');
+    const tokenChords = isAlteration ? null : parseToken(token);
     if (tokenChords) chords.push(...tokenChords);
     else if (continuedChord) chords[chords.length - 1] = continuedChord;
     else invalidTokens.push(token);

@@ -20,6 +20,8 @@ describe('parseChordList', () => {
     ['C→G', ['C', 'G']],
     ['D-7 G7', ['D-7', 'G7']],
     ['C major, F sharp minor', ['Cmajor', 'F#minor']],
+    ['Am7 b5 D7 (b9)', ['Am7 b5', 'D7 (b9)']],
+    ['e5 b5', ['E5', 'B5']],
     ['B flat 7', ['Bb7']],
     ['C7(b9, #11) F', ['C7(b9, #11)', 'F']],
     ['[Am] “G” (F).', ['Am', 'G', 'F']],
