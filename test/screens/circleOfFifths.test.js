@@ -68,6 +68,14 @@ test('shifts the highlighted chords with the mode', async () => {
   expect(screen.getByRole('radio', { name: 'Bb, bVII' })).toBeOnTheScreen();
 });
 
+test('names the major key whose chords a mode uses', async () => {
+  await openTool('Circle of Fifths');
+
+  await selectOption('Dorian');
+
+  expect(screen.getByText(/Chords of Bb major/)).toBeOnTheScreen();
+});
+
 test('plays a chord of the key', async () => {
   const { notePlayer } = await openTool('Circle of Fifths');
 

@@ -1,5 +1,4 @@
 import { createRange } from '../collections';
-import { formatCount } from '../text';
 import { buildDiatonicChords } from './diatonicChords';
 import { listModes } from './modes';
 import { getPitchClass, parseNoteName } from './notes';
@@ -17,6 +16,7 @@ import { chooseScaleRootName, findScale, spellScale } from './scales';
  * @property {string} symbol
  * @property {string | null} numeral Null for a chord outside the selected key.
  * @property {boolean} isTonic
+ * @property {boolean} isSelected
  */
 
 export const SECTOR_COUNT = 12;
@@ -82,12 +82,14 @@ export function resolveCircleKey(circleChords, selection, enharmonic) {
         (other) =>
           other.suffix === chord.suffix && parseNoteName(other.rootName) === parseNoteName(chord.rootName),
       );
+      const isSelected = sectorIndex === selection.sectorIndex && ringIndex === selection.ringIndex;
       return {
         sectorIndex,
         ringIndex,
-        symbol: (keyChord ?? chord).symbol,
+        symbol: isSelected ? rootName + chord.suffix : (keyChord ?? chord).symbol,
         numeral: keyChord?.numeral ?? null,
         isTonic: keyChord === keyChords[0],
+        isSelected,
       };
     }),
   );
@@ -97,17 +99,15 @@ export function resolveCircleKey(circleChords, selection, enharmonic) {
 /**
  * Returns the key signature of a mode of the major scale.
  * @param {import('./modes').RootedScale} mode Its spelling must have no double accidentals.
- * @returns {{ shortText: string, description: string }} For example "2#" and "2 sharps: F# C#".
+ * @returns {{ count: number, unit: string, description: string }} For example 2, "sharps" and "2 sharps: F# C#".
  */
 export function getKeySignature({ rootName, scale }) {
   const noteNames = spellScale(rootName, scale);
   for (const [accidentalName, order] of Object.entries(SIGNATURE_ORDER)) {
     const alteredNames = order.filter((noteName) => noteNames.includes(noteName));
-    if (alteredNames.length === 0) continue;
-    return {
-      shortText: alteredNames.length + alteredNames[0].slice(1),
-      description: `${formatCount(alteredNames.length, accidentalName)}: ${alteredNames.join(' ')}`,
-    };
+    const count = alteredNames.length;
+    const unit = count === 1 ? accidentalName : `${accidentalName}s`;
+    if (count > 0) return { count, unit, description: `${count} ${unit}: ${alteredNames.join(' ')}` };
   }
-  return { shortText: '0#', description: 'No sharps or flats' };
+  return { count: 0, unit: 'sharps or flats', description: 'No sharps or flats' };
 }

@@ -19,7 +19,7 @@ import {
   resolveCircleKey,
   selectCircleCell,
 } from '../../lib/theory/circleOfFifths';
-import { formatModeTitle } from '../../lib/theory/modes';
+import { findParentScale, formatModeTitle } from '../../lib/theory/modes';
 import FifthsWheel from './FifthsWheel';
 
 const MODE_OPTIONS = MAJOR_SCALE_MODES.map(({ name }, index) => ({ value: index, label: name }));
@@ -40,8 +40,8 @@ export default function CircleOfFifthsScreen() {
       diagram={
         <FifthsWheel
           cells={cells}
-          selection={selection}
-          hubText={signature.shortText}
+          sectorIndex={selection.sectorIndex}
+          signature={signature}
           onSelectCell={(cell) => setSelection(selectCircleCell(selection, cell))}
         />
       }
@@ -66,6 +66,7 @@ export default function CircleOfFifthsScreen() {
         </AppText>
         <AppText variant="caption" color="secondary" style={styles.signature}>
           {signature.description}
+          {selection.modeIndex > 0 && `\nChords of ${findParentScale(mode).rootName} major`}
         </AppText>
       </InlineGroup>
       <ChipRow

@@ -28,18 +28,24 @@ function WheelRings({ cells, size }) {
         stroke={colors.accent}
       />
       <Path d={joinPaths(cells.filter(({ isTonic }) => isTonic))} fill={colors.accent} />
+      <Path
+        d={joinPaths(cells.filter(({ isSelected }) => isSelected))}
+        fill="none"
+        stroke={colors.text}
+        strokeWidth={2}
+      />
     </Svg>
   );
 }
 
 /** The three rings, as large as the parent allows, with the selected sector at the top. */
-export default function FifthsWheel({ cells, selection, hubText, onSelectCell }) {
+export default function FifthsWheel({ cells, sectorIndex, signature, onSelectCell }) {
   const [{ width, height }, handleLayout] = useMeasuredSize(INITIAL_SIZE);
   const size = Math.min(width, height);
-  const { rotationDeg, gesture } = useWheelRotation(selection.sectorIndex, size, onSelectCell);
+  const { rotationDeg, gesture } = useWheelRotation(sectorIndex, size, onSelectCell);
   const wheelStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotationDeg.get()}deg` }] }));
   const uprightStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-rotationDeg.get()}deg` }] }));
-  const turnWheel = (sectorCount) => onSelectCell({ sectorIndex: selection.sectorIndex + sectorCount });
+  const turnWheel = (sectorCount) => onSelectCell({ sectorIndex: sectorIndex + sectorCount });
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
@@ -56,17 +62,19 @@ export default function FifthsWheel({ cells, selection, hubText, onSelectCell })
                 key={index}
                 cell={cell}
                 size={size}
-                isSelected={
-                  cell.sectorIndex === selection.sectorIndex && cell.ringIndex === selection.ringIndex
-                }
                 uprightStyle={uprightStyle}
                 onActivate={() => onSelectCell(cell)}
               />
             ))}
           </Animated.View>
-          <AppText variant="sheetTitle" aria-hidden>
-            {hubText}
-          </AppText>
+          <View aria-hidden style={styles.hub}>
+            <AppText variant="sheetTitle" isCentered allowFontScaling={false}>
+              {signature.count}
+            </AppText>
+            <AppText variant="tabLabel" color="secondary" isCentered allowFontScaling={false}>
+              {signature.unit}
+            </AppText>
+          </View>
           <View style={styles.pointer}>
             <Icon name="caret-down" size="sm" color="text" />
           </View>
@@ -93,6 +101,7 @@ export default function FifthsWheel({ cells, selection, hubText, onSelectCell })
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   wheel: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  hub: { width: 44 },
   pointer: { position: 'absolute', top: -9 },
   leftButton: { position: 'absolute', left: 0, bottom: 0 },
   rightButton: { position: 'absolute', right: 0, bottom: 0 },

@@ -15,11 +15,11 @@ const MIN_LARGE_WHEEL_SIZE = 300;
  * The chord name and numeral of a CircleCell. `uprightStyle` cancels the wheel's rotation. The wheel handles
  * touches, so `onActivate` is only for screen readers.
  */
-export default function WheelLabel({ cell, size, isSelected, uprightStyle, onActivate }) {
-  const { symbol, numeral, isTonic, ringIndex } = cell;
+export default function WheelLabel({ cell, size, uprightStyle, onActivate }) {
+  const { symbol, numeral, isTonic, isSelected, ringIndex } = cell;
   const { x, y } = getLabelCenter(cell, size);
   const variants = size >= MIN_LARGE_WHEEL_SIZE ? LARGE_VARIANTS : SMALL_VARIANTS;
-  const nameColor = numeral ? 'text' : 'muted';
+  const nameColor = numeral || isSelected ? 'text' : 'muted';
   return (
     <Animated.View
       accessible
