@@ -1,16 +1,13 @@
 import { useState } from 'react';
 
-import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import SearchField from '../../components/SearchField';
-import ToolLayout from '../../components/ToolLayout';
 import { MAX_COMPARISON_ITEM_COUNT } from '../../constants/limits';
 import { useChordPlayback } from '../../hooks/useChordPlayback';
 import { useOpenChord } from '../../hooks/useOpenChord';
 import { parseChordComparison } from '../../lib/theory/comparisons';
-import ComparisonFretboard from './ComparisonFretboard';
+import ComparisonLayout from './ComparisonLayout';
 import ComparisonLegend from './ComparisonLegend';
-import ComparisonSummary from './ComparisonSummary';
 
 const EMPTY_GUIDANCE = `Type up to ${MAX_COMPARISON_ITEM_COUNT} chord names to see their notes all over the neck.`;
 
@@ -20,7 +17,6 @@ export default function ChordTonesScreen() {
   const { playChord } = useChordPlayback();
   const openChord = useOpenChord();
   const { noteSets, errorMessage } = parseChordComparison(text);
-  const isEmpty = noteSets.length === 0;
 
   const renderOpenButton = (index) => (
     <IconButton
@@ -31,7 +27,9 @@ export default function ChordTonesScreen() {
   );
 
   return (
-    <ToolLayout
+    <ComparisonLayout
+      noteSets={noteSets}
+      emptyGuidance={EMPTY_GUIDANCE}
       header={
         <SearchField
           label="Chord names"
@@ -42,21 +40,13 @@ export default function ChordTonesScreen() {
           errorMessage={errorMessage}
         />
       }
-      summary={isEmpty ? EMPTY_GUIDANCE : <ComparisonSummary noteSets={noteSets} />}
-      fretboard={<ComparisonFretboard noteSets={noteSets} />}
     >
-      {isEmpty ? (
-        <AppText color="secondary" isCentered>
-          {EMPTY_GUIDANCE}
-        </AppText>
-      ) : (
-        <ComparisonLegend
-          noteSets={noteSets}
-          actionName="Play"
-          onPress={(index) => playChord(noteSets[index].name)}
-          renderButton={renderOpenButton}
-        />
-      )}
-    </ToolLayout>
+      <ComparisonLegend
+        noteSets={noteSets}
+        actionName="Play"
+        onPress={(index) => playChord(noteSets[index].name)}
+        renderButton={renderOpenButton}
+      />
+    </ComparisonLayout>
   );
 }

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import InlineMessage from '../../components/InlineMessage';
 import NameSheet from '../../components/NameSheet';
-import ToolLayout from '../../components/ToolLayout';
 import { MAX_COMPARISON_ITEM_COUNT, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -13,10 +11,9 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { useCollection } from '../../hooks/useCollection';
 import { toggleItem } from '../../lib/collections';
 import { findFreeSlotColor, resolveComparisonItem, setSlotItem } from '../../lib/theory/comparisons';
-import ComparisonFretboard from './ComparisonFretboard';
 import ComparisonItemSheet from './ComparisonItemSheet';
+import ComparisonLayout from './ComparisonLayout';
 import ComparisonLegend from './ComparisonLegend';
-import ComparisonSummary from './ComparisonSummary';
 import SavedComparisonsSheet from './SavedComparisonsSheet';
 
 const EMPTY_COMPARISON = { id: null, name: null, items: [], highlighted: [] };
@@ -33,7 +30,6 @@ export default function ScaleSharingScreen() {
   const [openSheet, setOpenSheet] = useState(null);
   const { items, highlighted } = comparison;
   const noteSets = items.map((item) => resolveComparisonItem(item, enharmonicDefault));
-  const isEmpty = items.length === 0;
   const changeComparison = (changes) => setComparison({ ...comparison, ...changes });
   const closeSheet = () => setOpenSheet(null);
 
@@ -62,17 +58,11 @@ export default function ScaleSharingScreen() {
 
   return (
     <>
-      <ToolLayout
-        summary={isEmpty ? EMPTY_GUIDANCE : <ComparisonSummary noteSets={noteSets} />}
-        fretboard={
-          <ComparisonFretboard
-            noteSets={noteSets}
-            highlighted={highlighted}
-            onPressTone={(pitchClass) =>
-              changeComparison({ highlighted: toggleItem(highlighted, pitchClass) })
-            }
-          />
-        }
+      <ComparisonLayout
+        noteSets={noteSets}
+        emptyGuidance={EMPTY_GUIDANCE}
+        highlighted={highlighted}
+        onPressTone={(pitchClass) => changeComparison({ highlighted: toggleItem(highlighted, pitchClass) })}
         footer={
           <>
             <IconButton
@@ -86,37 +76,29 @@ export default function ScaleSharingScreen() {
               label="Save comparison"
               icon="bookmark-outline"
               variant="secondary"
-              isDisabled={isEmpty}
+              isDisabled={items.length === 0}
               onPress={() => setOpenSheet('name')}
             />
             <Button title="Add" icon="add" isFlexible onPress={addItem} />
           </>
         }
       >
-        {isEmpty ? (
-          <AppText color="secondary" isCentered>
-            {EMPTY_GUIDANCE}
-          </AppText>
+        <ComparisonLegend
+          noteSets={noteSets}
+          actionName="Change"
+          onPress={(index) => setEditedItem(items[index])}
+          renderButton={renderRemoveButton}
+        />
+        {highlighted.length === 0 ? (
+          <InlineMessage severity="info">Tap a note to highlight it all over the neck.</InlineMessage>
         ) : (
-          <>
-            <ComparisonLegend
-              noteSets={noteSets}
-              actionName="Change"
-              onPress={(index) => setEditedItem(items[index])}
-              renderButton={renderRemoveButton}
-            />
-            {highlighted.length === 0 ? (
-              <InlineMessage severity="info">Tap a note to highlight it all over the neck.</InlineMessage>
-            ) : (
-              <Button
-                title="Clear highlights"
-                variant="secondary"
-                onPress={() => changeComparison({ highlighted: [] })}
-              />
-            )}
-          </>
+          <Button
+            title="Clear highlights"
+            variant="secondary"
+            onPress={() => changeComparison({ highlighted: [] })}
+          />
         )}
-      </ToolLayout>
+      </ComparisonLayout>
       {editedItem && (
         <ComparisonItemSheet
           initialItem={editedItem}
