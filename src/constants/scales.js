@@ -23,5 +23,11 @@ export const DOT_LABEL_OPTIONS = [
   { value: 'noteName', label: 'ABC', accessibilityLabel: 'Label with note names' },
 ];
 
+/** Whose root the Position Finder counts degrees from. */
+export const POSITION_CONTEXT_OPTIONS = [
+  { value: 'key', label: 'Key' },
+  { value: 'mode', label: 'Mode' },
+];
+
 export const DEFAULT_ANCHOR_FRET = 5;
 export const SCALE_STEP_DURATION_SEC = 0.3;

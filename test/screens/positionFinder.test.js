@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTool, pressButton, pressFret, selectOption } from '../support/appDriver';
+import { openTool, pressButton, pressFret, relaunchApp, selectOption } from '../support/appDriver';
 import { getMarker, selectScale } from '../support/scalesDriver';
 
 /** Returns the labels of C, D and F in the position at fret 5. */
@@ -54,4 +54,32 @@ test('plays only frets inside the window', async () => {
   await pressButton('Play');
 
   expect(new Set(notePlayer.calls.map(({ fret }) => fret))).toEqual(new Set([4, 5, 6, 7, 8]));
+});
+
+test('counts degrees from the root of a newly selected mode', async () => {
+  await openTool('Position Finder');
+
+  await selectScale('Dorian');
+
+  expect(screen.getByRole('heading', { name: 'C Dorian' })).toBeOnTheScreen();
+});
+
+test('remembers the key, the anchor and the context after a relaunch', async () => {
+  const services = await openTool('Position Finder');
+  await selectOption('Key G');
+  await pressFret(1, 10);
+  await selectOption('Mode');
+
+  await relaunchApp(services);
+  await pressButton('Position Finder');
+
+  expect(screen.getByRole('heading', { name: 'D Mixolydian' })).toBeOnTheScreen();
+});
+
+test('limits a stored anchor to the current fret count', async () => {
+  await openTool('Position Finder', {
+    storedValues: { settings: { fretCount: 12 }, positionFinderSetup: { anchorFret: 20 } },
+  });
+
+  expect(screen.getByText('Fret 12')).toBeOnTheScreen();
 });

@@ -64,6 +64,24 @@ describe('Scales', () => {
     expect(getMarker(6, 3).label).toBe('5');
   });
 
+  test('remembers the key, the scale and the labels after a relaunch', async () => {
+    const services = await openTool('Scales');
+    await selectOption('Key A');
+    await selectScale('Minor Blues');
+    await selectOption('Label with degrees');
+
+    await relaunchApp(services);
+    await pressButton('Scales');
+
+    expect(getMarker(5, 6).label).toBe('b5');
+  });
+
+  test('shows the major scale when the stored scaleId is unknown', async () => {
+    await openTool('Scales', { storedValues: { scaleViewerSetup: { scaleId: 'removed' } } });
+
+    expect(screen.getByRole('heading', { name: 'C Major' })).toBeOnTheScreen();
+  });
+
   test('follows the tuning', async () => {
     await openTool('Scales', { storedValues: { settings: { tuningPitches: [38, 45, 50, 55, 59, 64] } } });
 

@@ -32,15 +32,12 @@ function isModeOfParentKey(scale) {
 }
 
 /**
- * Changes the key or the scale. Another scale starts in the context that counts degrees from its own root.
- * @param {PositionQuery} query
- * @param {RootedScale} rootedScale
- * @returns {PositionQuery}
+ * Returns the context in which degrees count from a scale's own root.
+ * @param {import('../theory/scales').ScaleDef} scale
+ * @returns {'key' | 'mode'}
  */
-export function selectPositionScale(query, rootedScale) {
-  const ownContext = isModeOfParentKey(rootedScale.scale) ? 'mode' : 'key';
-  const context = rootedScale.scale === query.rootedScale.scale ? query.context : ownContext;
-  return { ...query, rootedScale, context, modeIndex: null };
+export function getDefaultContext(scale) {
+  return isModeOfParentKey(scale) ? 'mode' : 'key';
 }
 
 /**

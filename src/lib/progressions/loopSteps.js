@@ -16,8 +16,8 @@ import { createAsyncLruCache } from '../lruCache';
  * @property {boolean} [isLooping] Otherwise the chords play once.
  * @property {number} [startIndex] Index of the first chord to play. The default is 0.
  *
- * @typedef {import('../audio/sequenceTimeline').SequenceStep & { chordIndex?: number, countInBeat?: number }} LoopStep
- *   `countInBeat` counts from 1.
+ * @typedef {import('../audio/sequenceTimeline').SequenceStep} SequenceStep
+ * @typedef {SequenceStep & { chordIndex?: number, countInBeat?: number }} LoopStep `countInBeat` counts from 1.
  */
 
 // A recording lasts 2.5 s, so a longer chord is strummed again before it has decayed.

@@ -1,4 +1,5 @@
 import scales from '../../../assets/data/scales.json';
+import { normalizeMusicText } from '../text';
 import { chooseRootName, spellDegree } from './degrees';
 import { FLAT_NOTE_NAMES, parseNoteName, PITCH_CLASSES, SHARP_NOTE_NAMES } from './notes';
 import { normalizeScaleName } from './scaleNames';
@@ -28,9 +29,6 @@ const scalesByName = new Map(
   ),
 );
 
-/** @type {import('./modes').RootedScale} */
-export const DEFAULT_ROOTED_SCALE = { rootName: 'C', scale: findScale('major') };
-
 /**
  * Returns the scale that has an id.
  * @param {string | null} scaleId
@@ -51,12 +49,13 @@ export function findScale(name) {
 
 /**
  * Spells a scale by degree, so a seven-note scale uses each letter once.
- * @param {string} rootName For example "F#".
+ * @param {string} rootName For example "F#" or "B♭".
  * @param {ScaleDef} scale
  * @returns {string[]} Note names, root first.
  */
 export function spellScale(rootName, scale) {
-  return scale.degrees.map((degree) => spellDegree(rootName, degree));
+  const plainRootName = normalizeMusicText(rootName);
+  return scale.degrees.map((degree) => spellDegree(plainRootName, degree));
 }
 
 /**

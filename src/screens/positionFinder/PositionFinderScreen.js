@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AnchorStepper from '../../components/AnchorStepper';
@@ -12,47 +12,55 @@ import PlayButton from '../../components/PlayButton';
 import ScaleToneTable from '../../components/ScaleToneTable';
 import SegmentedControl from '../../components/SegmentedControl';
 import ToolLayout from '../../components/ToolLayout';
-import { DEFAULT_ANCHOR_FRET } from '../../constants/scales';
+import { POSITION_CONTEXT_OPTIONS } from '../../constants/scales';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useScalePlayback } from '../../hooks/useScalePlayback';
-import { resolvePosition, selectPositionScale } from '../../lib/guitar/positionFinder';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { useStoredScale } from '../../hooks/useStoredScale';
+import { getDefaultContext, resolvePosition } from '../../lib/guitar/positionFinder';
 import { formatScaleTitle } from '../../lib/theory/modes';
-import { DEFAULT_ROOTED_SCALE } from '../../lib/theory/scales';
 import { markScaleTones } from '../../lib/theory/toneMarkers';
-
-const CONTEXT_OPTIONS = [
-  { value: 'key', label: 'Key' },
-  { value: 'mode', label: 'Mode' },
-];
-const INITIAL_QUERY = {
-  rootedScale: DEFAULT_ROOTED_SCALE,
-  anchorFret: DEFAULT_ANCHOR_FRET,
-  context: 'key',
-  modeIndex: null,
-};
 
 export default function PositionFinderScreen() {
   const { tuningPitches, fretCount } = useSettings();
-  const [query, setQuery] = useState(INITIAL_QUERY);
-  const [labelField, setLabelField] = useState('degree');
+  const { values, isLoaded, updateValues, rootedScale, setRootedScale } =
+    useStoredScale('positionFinderSetup');
+  const { context, labelField } = values;
+  const anchorFret = Math.min(values.anchorFret, fretCount);
+  const [selectedModeIndex, setSelectedModeIndex] = useState(null);
   const { fretRange, modes, modeIndex, contextScale, run } = useMemo(
-    () => resolvePosition(query, { tuningPitches, fretCount }),
-    [query, tuningPitches, fretCount],
+    () =>
+      resolvePosition(
+        { rootedScale, anchorFret, context, modeIndex: selectedModeIndex },
+        { tuningPitches, fretCount },
+      ),
+    [rootedScale, anchorFret, context, selectedModeIndex, tuningPitches, fretCount],
   );
   const { activePosition, activePitchClass, buttonProps } = useScalePlayback(run);
   const hasModes = modes.length > 0;
   const title = formatScaleTitle(contextScale);
   const rangeText = `Frets ${fretRange.startFret}–${fretRange.endFret}`;
 
-  const selectScale = useCallback(
-    (rootedScale) => setQuery((current) => selectPositionScale(current, rootedScale)),
-    [],
-  );
-  const moveAnchor = (anchorFret) => setQuery({ ...query, anchorFret, modeIndex: null });
+  const selectScale = useStableCallback((selection) => {
+    if (selection.scale !== rootedScale.scale) updateValues({ context: getDefaultContext(selection.scale) });
+    setRootedScale(selection);
+    setSelectedModeIndex(null);
+  });
 
+  function selectMode(index) {
+    updateValues({ context: 'mode' });
+    setSelectedModeIndex(index);
+  }
+
+  function moveAnchor(fret) {
+    updateValues({ anchorFret: fret });
+    setSelectedModeIndex(null);
+  }
+
+  if (!isLoaded) return null;
   return (
     <ToolLayout
-      header={<KeyScalePicker value={query.rootedScale} onChange={selectScale} />}
+      header={<KeyScalePicker value={rootedScale} onChange={selectScale} />}
       summary={`${title}  ·  ${rangeText}`}
       fretboard={
         <ToneFretboard
@@ -64,7 +72,7 @@ export default function PositionFinderScreen() {
       }
       footer={
         <>
-          <AnchorStepper anchorFret={query.anchorFret} onChange={moveAnchor} />
+          <AnchorStepper anchorFret={anchorFret} onChange={moveAnchor} />
           <PlayButton isFlexible {...buttonProps} />
         </>
       }
@@ -80,10 +88,10 @@ export default function PositionFinderScreen() {
         </View>
         <SegmentedControl
           label="Count degrees from"
-          options={CONTEXT_OPTIONS}
-          value={hasModes ? query.context : 'key'}
+          options={POSITION_CONTEXT_OPTIONS}
+          value={hasModes ? context : 'key'}
           isDisabled={!hasModes}
-          onChange={(context) => setQuery({ ...query, context })}
+          onChange={(value) => updateValues({ context: value })}
         />
       </InlineGroup>
       {hasModes ? (
@@ -91,18 +99,18 @@ export default function PositionFinderScreen() {
           label="Mode"
           options={modes.map((mode, index) => ({ value: index, label: formatScaleTitle(mode) }))}
           value={modeIndex}
-          onChange={(index) => setQuery({ ...query, modeIndex: index, context: 'mode' })}
+          onChange={selectMode}
         />
       ) : (
         <InlineMessage severity="info">
-          {`${query.rootedScale.scale.name} has no standard set of modes, so degrees count from its root.`}
+          {`${rootedScale.scale.name} has no standard set of modes, so degrees count from its root.`}
         </InlineMessage>
       )}
       <ScaleToneTable
         rootedScale={contextScale}
         activePitchClass={activePitchClass}
         labelField={labelField}
-        onChangeLabelField={setLabelField}
+        onChangeLabelField={(value) => updateValues({ labelField: value })}
       />
     </ToolLayout>
   );

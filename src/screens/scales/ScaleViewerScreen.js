@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import DiatonicChordRow from '../../components/DiatonicChordRow';
 import ToneFretboard from '../../components/fretboard/ToneFretboard';
@@ -11,11 +11,11 @@ import SeventhsChip from '../../components/SeventhsChip';
 import ToolLayout from '../../components/ToolLayout';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useDiatonicChords } from '../../hooks/useDiatonicChords';
-import { useRouteParamsChange } from '../../hooks/useRouteParamsChange';
 import { useScalePlayback } from '../../hooks/useScalePlayback';
+import { useStoredScale } from '../../hooks/useStoredScale';
 import { buildOctaveRun } from '../../lib/guitar/scalePositions';
 import { formatScaleTitle } from '../../lib/theory/modes';
-import { DEFAULT_ROOTED_SCALE, getScaleById, spellScale } from '../../lib/theory/scales';
+import { getScaleById, spellScale } from '../../lib/theory/scales';
 import { markChordInScale, markScaleTones } from '../../lib/theory/toneMarkers';
 import ScaleDetails from './ScaleDetails';
 
@@ -25,14 +25,13 @@ const VIEW_OPTIONS = [
 ];
 
 /** The Scales tab. Route params: `{ rootName, scaleId }`. */
-export default function ScaleViewerScreen({ route }) {
+export default function ScaleViewerScreen({ route: { params } }) {
   const { tuningPitches } = useSettings();
-  const [rootedScale, setRootedScale] = useState(DEFAULT_ROOTED_SCALE);
+  const { values, isLoaded, updateValues, rootedScale, setRootedScale } = useStoredScale('scaleViewerSetup');
   const [view, setView] = useState('notes');
-  const [labelField, setLabelField] = useState('noteName');
-  useRouteParamsChange(route.params, (params) =>
-    setRootedScale({ rootName: params.rootName, scale: getScaleById(params.scaleId) }),
-  );
+  useLayoutEffect(() => {
+    if (params) setRootedScale({ rootName: params.rootName, scale: getScaleById(params.scaleId) });
+  }, [params, setRootedScale]);
   const { selectedChord, rowProps, seventhsChipProps } = useDiatonicChords(rootedScale);
   const { activePitchClass, buttonProps } = useScalePlayback(buildOctaveRun(rootedScale, tuningPitches));
 
@@ -40,14 +39,15 @@ export default function ScaleViewerScreen({ route }) {
   const noteNames = spellScale(rootName, scale);
   const chord = view === 'chords' ? selectedChord : undefined;
   const tones = chord
-    ? markChordInScale(rootedScale, chord, labelField)
-    : markScaleTones(rootedScale, labelField);
+    ? markChordInScale(rootedScale, chord, values.labelField)
+    : markScaleTones(rootedScale, values.labelField);
 
   function selectView(nextView) {
     buttonProps.onStop();
     setView(nextView);
   }
 
+  if (!isLoaded) return null;
   return (
     <ToolLayout
       header={<KeyScalePicker value={rootedScale} onChange={setRootedScale} />}
@@ -77,8 +77,8 @@ export default function ScaleViewerScreen({ route }) {
       <ScaleToneTable
         rootedScale={rootedScale}
         activePitchClass={activePitchClass}
-        labelField={labelField}
-        onChangeLabelField={setLabelField}
+        labelField={values.labelField}
+        onChangeLabelField={(labelField) => updateValues({ labelField })}
       />
       <ScaleDetails rootedScale={rootedScale} onChange={setRootedScale} />
     </ToolLayout>

@@ -127,6 +127,7 @@ describe('spellScale', () => {
     ['Gb', 'major', 'Gb Ab Bb Cb Db Eb F'],
     ['G#', 'harmonic minor', 'G# A# B C# D# E F##'],
     ['C', 'minor pentatonic', 'C Eb F G Bb'],
+    ['b♭', 'major', 'Bb C D Eb F G A'],
     ['A', 'blues', 'A C D Eb E G'],
   ])('spells %s %s as %s', (rootName, name, noteNames) => {
     expect(spellScale(rootName, findScale(name)).join(' ')).toBe(noteNames);

@@ -1,9 +1,17 @@
 import * as v from 'valibot';
 
 import { SLOT_COLOR_KEYS } from '../../../constants/colors';
-import { MAX_COMPARISON_ITEM_COUNT } from '../../../constants/limits';
-import { defineCollection } from '../formats';
-import { ID_SCHEMA, NAME_SCHEMA, PITCH_CLASS_SCHEMA, TIMESTAMP_SCHEMA } from './fields';
+import { MAX_COMPARISON_ITEM_COUNT, MAX_FRET_COUNT } from '../../../constants/limits';
+import { DEFAULT_ANCHOR_FRET, DOT_LABEL_OPTIONS, POSITION_CONTEXT_OPTIONS } from '../../../constants/scales';
+import { defineCollection, defineValues } from '../formats';
+import {
+  createIntegerSchema,
+  createOptionSchema,
+  ID_SCHEMA,
+  NAME_SCHEMA,
+  PITCH_CLASS_SCHEMA,
+  TIMESTAMP_SCHEMA,
+} from './fields';
 
 const COMPARISON_ITEM_SCHEMA = v.looseObject({
   kind: v.picklist(['scale', 'triad', 'chord']),
@@ -11,6 +19,11 @@ const COMPARISON_ITEM_SCHEMA = v.looseObject({
   root: PITCH_CLASS_SCHEMA,
   color: v.picklist(SLOT_COLOR_KEYS),
 });
+
+const ROOTED_SCALE_FIELDS = {
+  rootPitchClass: v.optional(PITCH_CLASS_SCHEMA, 0),
+  scaleId: v.optional(ID_SCHEMA, 'major'),
+};
 
 export const COMPARISON_STORE_FORMATS = {
   comparisonSets: defineCollection(
@@ -22,4 +35,14 @@ export const COMPARISON_STORE_FORMATS = {
       updatedAt: v.optional(TIMESTAMP_SCHEMA),
     }),
   ),
+  scaleViewerSetup: defineValues({
+    ...ROOTED_SCALE_FIELDS,
+    labelField: v.optional(createOptionSchema(DOT_LABEL_OPTIONS), 'noteName'),
+  }),
+  positionFinderSetup: defineValues({
+    ...ROOTED_SCALE_FIELDS,
+    labelField: v.optional(createOptionSchema(DOT_LABEL_OPTIONS), 'degree'),
+    anchorFret: v.optional(createIntegerSchema(0, MAX_FRET_COUNT), DEFAULT_ANCHOR_FRET),
+    context: v.optional(createOptionSchema(POSITION_CONTEXT_OPTIONS), 'key'),
+  }),
 };
