@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTool, pressButton, relaunchApp, selectOption, toggleSwitch } from '../support/appDriver';
+import {
+  openTool,
+  pressButton,
+  relaunchApp,
+  selectOption,
+  toggleSwitch,
+  typeText,
+} from '../support/appDriver';
 import { enterSong, getResultRow, pressRepeatedly } from '../support/transposerDriver';
 
 describe('input', () => {
@@ -36,6 +43,16 @@ describe('input', () => {
     await pressButton('Paste');
 
     expect(screen.getByRole('alert', { name: /^Nothing to paste/ })).toBeOnTheScreen();
+  });
+
+  test('pasting another song over the text can be undone', async () => {
+    const firstSong = 'G D Em C '.repeat(10);
+    await enterSong(firstSong);
+    await typeText('Song or chords', 'Am F');
+
+    await pressButton('Bring back the previous song');
+
+    expect(screen.getByLabelText('Song or chords').props.value).toBe(firstSong);
   });
 
   test('the draft and its shift survive a relaunch', async () => {

@@ -54,7 +54,10 @@ export const SCENES = {
     await app.selectOption('Capo');
     await app.selectOption('Capo 1');
   },
-  'transposer-too-long': (app) => enterSong(app, SONG_TEXT.repeat(120)),
+  'transposer-too-long': async (app) => {
+    await app.launchApp({ songDraft: { text: SONG_TEXT.repeat(120) } });
+    await app.pressButton('Chord Transposer');
+  },
   'transposer-keys': (app) => enterSongAndPress(app, 'From key: A'),
   'transposer-shapes': (app) => enterSongAndPress(app, 'Show chord shapes'),
   'transposer-spelling': (app) => enterSongAndPress(app, 'Sharps and flats'),

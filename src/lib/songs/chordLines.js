@@ -1,5 +1,6 @@
+import { INVISIBLE_CHARACTERS } from '../text';
 import { parseChordSymbol } from '../theory/chordSymbols';
-import { INVISIBLE_CHARACTERS, tokenizeWord } from './wordTokens';
+import { tokenizeWord } from './wordTokens';
 
 /** @typedef {import('./wordTokens').SheetToken} SheetToken */
 

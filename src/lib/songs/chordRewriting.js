@@ -1,5 +1,5 @@
+import { INVISIBLE_CHARACTERS } from '../text';
 import { transposeChord } from '../theory/chordTransposition';
-import { INVISIBLE_CHARACTERS } from './wordTokens';
 
 /**
  * @typedef {object} LineSegment

@@ -22,8 +22,21 @@ import { arrangeSheet } from './transposition';
 export const EMPTY_SONG_DRAFT = SONG_STORE_FORMATS.songDraft.defaultValue;
 
 const TITLE_LABEL_PATTERN = /^\s*(?:title|song)\s?:/i;
-// An edit that changes both ends of a text of at least four times this length is the paste of another song.
 const COMPARED_END_LENGTH = 20;
+
+/**
+ * Returns whether an edit replaces a whole song, as Select All followed by Paste or Delete does.
+ * @param {string} oldText
+ * @param {string} newText
+ * @returns {boolean}
+ */
+export function isSongReplaced(oldText, newText) {
+  return (
+    oldText.length >= 4 * COMPARED_END_LENGTH &&
+    !newText.startsWith(oldText.slice(0, COMPARED_END_LENGTH)) &&
+    !newText.endsWith(oldText.slice(-COMPARED_END_LENGTH))
+  );
+}
 
 /**
  * Changes the text of a draft. Another song that replaces the text does not inherit its key, capo or record.
@@ -32,11 +45,7 @@ const COMPARED_END_LENGTH = 20;
  * @returns {SongDraft}
  */
 export function editDraftText(draft, text) {
-  const isReplaced =
-    draft.text.length >= 4 * COMPARED_END_LENGTH &&
-    !text.startsWith(draft.text.slice(0, COMPARED_END_LENGTH)) &&
-    !text.endsWith(draft.text.slice(-COMPARED_END_LENGTH));
-  return { ...(isReplaced ? EMPTY_SONG_DRAFT : draft), text, isTextEdited: true };
+  return { ...(isSongReplaced(draft.text, text) ? EMPTY_SONG_DRAFT : draft), text, isTextEdited: true };
 }
 
 /**

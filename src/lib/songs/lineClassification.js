@@ -1,6 +1,6 @@
+import { DASH_CHARACTERS, INVISIBLE_CHARACTERS } from '../text';
 import { classifyPlainLine, isUnambiguousChord, maskText, tokenizeText } from './chordLines';
 import { readStatements } from './statements';
-import { DASH_CHARACTERS, INVISIBLE_CHARACTERS } from './wordTokens';
 
 /**
  * @typedef {object} LineClassification

@@ -1,6 +1,8 @@
 import { STRING_COUNT } from '../../constants/limits';
+import { STANDARD_TUNING_PITCHES } from '../../constants/tunings';
 import { inferKey } from '../theory/keyInference';
 import { transposeKey } from '../theory/keys';
+import { getPitchClass } from '../theory/notes';
 import { classifyLine, findEnclosedChords } from './lineClassification';
 
 /**
@@ -34,10 +36,23 @@ function resolveParenthesizedChords(lines) {
   );
 }
 
-/** The open strings of a tuning look like six major chords. */
-function isTuningValue({ text, tokens }, previousText) {
-  if (tokens.filter(({ chord }) => chord?.suffix === '').length < STRING_COUNT) return false;
-  return TUNING_WORD_PATTERN.test(text) || TUNING_LABEL_PATTERN.test(previousText);
+function hasStandardIntervals(pitchClasses) {
+  const offsets = STANDARD_TUNING_PITCHES.map((pitch, index) => getPitchClass(pitch - pitchClasses[index]));
+  return new Set(offsets).size === 1;
+}
+
+/** The open strings of a tuning look like six major chords. Without a label, only standard intervals are one. */
+function isTuningValue({ text, tokens }, previousText, isOnlyLine) {
+  const pitchClasses = tokens
+    .filter(({ chord }) => chord?.suffix === '')
+    .map(({ chord }) => chord.rootPitchClass);
+  if (pitchClasses.length < STRING_COUNT) return false;
+  if (TUNING_WORD_PATTERN.test(text) || TUNING_LABEL_PATTERN.test(previousText)) return true;
+  return (
+    !isOnlyLine &&
+    tokens.length === STRING_COUNT &&
+    [pitchClasses, [...pitchClasses].reverse()].some(hasStandardIntervals)
+  );
 }
 
 function parseLines(text) {
@@ -51,7 +66,9 @@ function parseLines(text) {
       ...classifyLine(parts[index], isOnlyLine),
     };
     lines.push(
-      isTuningValue(line, parts[index - 2] ?? '') ? { ...line, kind: 'metadata', tokens: [] } : line,
+      isTuningValue(line, parts[index - 2] ?? '', isOnlyLine)
+        ? { ...line, kind: 'metadata', tokens: [] }
+        : line,
     );
   }
   return resolveParenthesizedChords(lines);

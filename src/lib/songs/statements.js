@@ -1,6 +1,6 @@
+import { DASH_CHARACTERS, INVISIBLE_CHARACTERS } from '../text';
 import { parseKeyName } from '../theory/keys';
 import { maskText } from './chordLines';
-import { DASH_CHARACTERS, INVISIBLE_CHARACTERS } from './wordTokens';
 
 // Indexed by fret.
 const FRET_WORDS = [

@@ -1,4 +1,4 @@
-import { INVISIBLE_CHARACTERS } from './wordTokens';
+import { INVISIBLE_CHARACTERS } from '../text';
 
 /**
  * @typedef {object} Track One line of monospace text, in which each UTF-16 code unit is one column.

@@ -1,4 +1,5 @@
 import { createLruCache } from '../lruCache';
+import { DASH_CHARACTERS, INVISIBLE_CHARACTERS } from '../text';
 import { parseChordSymbol } from '../theory/chordSymbols';
 
 /**
@@ -9,15 +10,12 @@ import { parseChordSymbol } from '../theory/chordSymbols';
  * @property {boolean} [isBassOnly] True for the B of "C /B Am".
  */
 
-/** The body of a character class: characters of zero width that web pages and word processors insert. */
-export const INVISIBLE_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
-/** The body of a character class. */
-export const DASH_CHARACTERS = '\\-\\u2010-\\u2015\\u2212';
-
 const PUNCTUATION = '|¦‖｜,，、;:./\\\\()[\\]{}<>*~_=%&!"“”«»…·•';
 // Arrows, box drawing, note symbols, and the surrogate pairs of the bar line and repeat signs.
 const SYMBOLS = '\\u2190-\\u21FF\\u2794-\\u27BF\\u2500-\\u257F\\u2669-\\u266C\\uDD00-\\uDD12\\uD834';
-const SEPARATOR = `[${PUNCTUATION}${SYMBOLS}${DASH_CHARACTERS}${INVISIBLE_CHARACTERS}]|[x×]\\d{1,2}$`;
+// A repeat count ("Dx2") and a footnote prime ("G'") can be attached to a chord, but "C'mon" is one word.
+const ATTACHED_MARK = "[x×]\\d{1,2}$|['’′″](?![A-Za-z])";
+const SEPARATOR = `[${PUNCTUATION}${SYMBOLS}${DASH_CHARACTERS}${INVISIBLE_CHARACTERS}]|${ATTACHED_MARK}`;
 const SEPARATOR_PATTERN = new RegExp(`(${SEPARATOR})`);
 const MARKER_PATTERN = /^(?:[x×]\d{0,2}|\d{1,2}(?:[x×]|st|nd|rd|th)?|N[./]?C|D\.[CS]|\+)$/i;
 const TRAILING_DASH_PATTERN = new RegExp(`[${DASH_CHARACTERS}]$`);

@@ -12,15 +12,9 @@ import { useStores } from '../../contexts/StoresContext';
 import { useCollection } from '../../hooks/useCollection';
 import { describeSong } from '../../lib/songs/descriptions';
 import { createSongDraft, EMPTY_SONG_DRAFT } from '../../lib/songs/drafts';
+import { sortNewestFirst } from '../../lib/storage/recordOrder';
 import { filterByQuery } from '../../lib/text';
 import { useDraftReplacement } from './useDraftReplacement';
-
-function sortNewestFirst(songs) {
-  return songs
-    .map((song) => ({ song, timeMs: Date.parse(song.updatedAt) }))
-    .sort((first, second) => second.timeMs - first.timeMs)
-    .map(({ song }) => song);
-}
 
 export default function MySongsScreen({ navigation }) {
   const { saveSongs, loadSongText, deleteSong } = useStores().songs;
@@ -29,7 +23,7 @@ export default function MySongsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [renamedSong, setRenamedSong] = useState(null);
   const deferredQuery = useDeferredValue(query);
-  const songs = useMemo(() => sortNewestFirst(records), [records]);
+  const songs = useMemo(() => sortNewestFirst(records, 'updatedAt'), [records]);
   const matchingSongs = useMemo(
     () => filterByQuery(songs, deferredQuery, ({ title }) => title),
     [songs, deferredQuery],

@@ -19,24 +19,6 @@ import { useArrangedDraft } from './useArrangedDraft';
 import { useAutoScroll } from './useAutoScroll';
 import { useOpenSong } from './useOpenSong';
 
-function CaptionedStepper({ label, range: { min, max, step }, value, onChange }) {
-  return (
-    <View>
-      <NumberStepper
-        label={label.toLowerCase()}
-        value={value}
-        min={min}
-        max={max}
-        step={step}
-        onChange={onChange}
-      />
-      <AppText variant="caption" color="muted" isCentered aria-hidden>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 /** The transposer's result on the full screen, to play from. */
 export default function StageScreen({ navigation }) {
   const styles = useStyles(createStyles);
@@ -71,9 +53,12 @@ export default function StageScreen({ navigation }) {
         <SheetView lines={arrangement.lines} fontSize={display.stageFontSize} {...scrollProps} />
       </View>
       <View style={[styles.controls, !isLandscape && styles.columns]}>
-        <CaptionedStepper
-          label="Text size"
-          range={STAGE_FONT_SIZE}
+        <NumberStepper
+          label="text size"
+          unit="size"
+          min={STAGE_FONT_SIZE.min}
+          max={STAGE_FONT_SIZE.max}
+          step={STAGE_FONT_SIZE.step}
           value={display.stageFontSize}
           onChange={(stageFontSize) => updateDisplay({ stageFontSize })}
         />
@@ -84,9 +69,11 @@ export default function StageScreen({ navigation }) {
           onPress={toggleScrolling}
           style={styles.scrollButton}
         />
-        <CaptionedStepper
-          label="Scroll speed"
-          range={SCROLL_SPEED}
+        <NumberStepper
+          label="scroll speed"
+          unit="speed"
+          min={SCROLL_SPEED.min}
+          max={SCROLL_SPEED.max}
           value={display.scrollSpeed}
           onChange={(scrollSpeed) => updateDisplay({ scrollSpeed })}
         />

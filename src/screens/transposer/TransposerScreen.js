@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import InlineGroup from '../../components/InlineGroup';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -8,7 +9,7 @@ import Sheet from '../../components/Sheet';
 import SwitchRow from '../../components/SwitchRow';
 import ToolLayout from '../../components/ToolLayout';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { editDraftText, EMPTY_SONG_DRAFT } from '../../lib/songs/drafts';
+import { EMPTY_SONG_DRAFT } from '../../lib/songs/drafts';
 import CapoControls from './CapoControls';
 import GuidanceCard from './GuidanceCard';
 import ResultCard from './ResultCard';
@@ -46,7 +47,11 @@ export default function TransposerScreen({ navigation }) {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title,
+      headerTitle: () => (
+        <AppText variant="header" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+      ),
       headerRight: () => (
         <View style={styles.headerActions}>
           <IconButton icon="add" label="New song" onPress={startNewSong} />
@@ -60,9 +65,7 @@ export default function TransposerScreen({ navigation }) {
   return (
     <>
       <ToolLayout
-        header={
-          <SongInput text={draft.text} onChangeText={(text) => updateDraft(editDraftText(draft, text))} />
-        }
+        header={<SongInput draft={draft} updateDraft={updateDraft} />}
         diagram={
           arrangement ? (
             <ResultCard arrangement={arrangement} chordSymbols={chordSymbols} />
@@ -119,6 +122,8 @@ export default function TransposerScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // Clear of the two actions in a window 360 points wide.
+  title: { maxWidth: 160 },
   headerActions: { flexDirection: 'row' },
   modes: { flex: 1 },
 });
