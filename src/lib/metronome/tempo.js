@@ -5,15 +5,6 @@ export const MAX_TAP_COUNT = 5;
 const MAX_TAP_GAP_MS = 2000;
 
 /**
- * Limits a tempo to the metronome's range.
- * @param {number} bpm
- * @returns {number} 20-300.
- */
-export function clampBpm(bpm) {
-  return Math.max(MIN_METRONOME_BPM, Math.min(MAX_METRONOME_BPM, bpm));
-}
-
-/**
  * Returns the tempo of the last four intervals between taps. A gap longer than 2 s discards the earlier taps.
  * @param {number[]} tapTimesMs Ascending.
  * @returns {number | null} An integer from 20 to 300, or null before the second tap.
@@ -25,5 +16,5 @@ export function calculateTapBpm(tapTimesMs) {
   while (firstIndex > 0 && timesMs[firstIndex] - timesMs[firstIndex - 1] <= MAX_TAP_GAP_MS) firstIndex--;
   if (firstIndex === lastIndex) return null;
   const meanIntervalMs = (timesMs[lastIndex] - timesMs[firstIndex]) / (lastIndex - firstIndex);
-  return clampBpm(Math.round(60_000 / meanIntervalMs));
+  return Math.max(MIN_METRONOME_BPM, Math.min(MAX_METRONOME_BPM, Math.round(60_000 / meanIntervalMs)));
 }
