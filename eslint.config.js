@@ -44,7 +44,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['test/**', 'bench/screens/**'],
+    files: ['test/**'],
     ignores: ['test/e2e/**'],
     languageOptions: { globals: globals.jest },
   },

@@ -1,9 +1,12 @@
-// Shared by the Playwright suite and the screenshot script.
+// Shared by the Playwright suite, the screenshot script and the screen benchmarks.
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { delimiter, join } from 'node:path';
 
 import serveHandler from 'serve-handler';
+
+import { encodeStoredText } from '../src/lib/storage/formats';
+import { getStorageKey, STORE_FORMATS } from '../src/lib/storage/stores';
 
 const PREVIEW_DIRECTORY = join(__dirname, '../dev/dist');
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -33,6 +36,18 @@ export async function startPreviewServer() {
       server.closeAllConnections();
     },
   };
+}
+
+/** Writes `storedValues`, by store name, to the page's storage at each navigation. */
+export async function seedStores(page, storedValues) {
+  const entries = Object.entries(storedValues).map(([storeName, value]) => [
+    getStorageKey(storeName),
+    encodeStoredText(value, STORE_FORMATS[storeName]),
+  ]);
+  await page.addInitScript(
+    (pairs) => pairs.forEach(([key, text]) => localStorage.setItem(key, text)),
+    entries,
+  );
 }
 
 /** Returns an array that receives every uncaught error, console error and console warning of `page`. */

@@ -6,8 +6,6 @@ import { parseArgs } from 'node:util';
 
 import { chromium } from '@playwright/test';
 
-import { encodeStoredText } from '../../src/lib/storage/formats';
-import { getStorageKey, STORE_FORMATS } from '../../src/lib/storage/stores';
 import {
   collectPageErrors,
   createPageDriver,
@@ -51,17 +49,7 @@ async function captureScene(browser, url, driveScene, { viewport, settings }, pa
 
   /** Reloads the preview with the given values, by store name. */
   async function launchApp(storedValues) {
-    const entries = Object.entries({
-      ...storedValues,
-      settings: { ...settings, ...storedValues.settings },
-    }).map(([storeName, value]) => [
-      getStorageKey(storeName),
-      encodeStoredText(value, STORE_FORMATS[storeName]),
-    ]);
-    await page.addInitScript(
-      (pairs) => pairs.forEach(([key, text]) => localStorage.setItem(key, text)),
-      entries,
-    );
+    await seedStores(page, { ...storedValues, settings: { ...settings, ...storedValues.settings } });
     await page.goto(url);
   }
 
