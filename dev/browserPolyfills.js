@@ -9,12 +9,14 @@ HTMLElement.prototype.getScrollableNode = function getScrollableNode() {
   return this;
 };
 
-// A phone draws no focus ring around a text input, and applies `thumbColor` to a switch that is on.
+// A phone draws no focus ring around a text input, applies `thumbColor` to a switch that is on, and keeps the
+// layout of a covered screen. Without a layout, a virtualized list renders all of its rows.
 document.head.insertAdjacentHTML(
   'beforeend',
   `<style>
     input, textarea { outline: none; }
     div:has(+ input[role="switch"]) { background-color: white !important; }
+    [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
   </style>`,
 );
 

@@ -10,6 +10,7 @@ import {
   collectPageErrors,
   createPageDriver,
   getChromiumLaunchOptions,
+  seedStores,
   startPreviewServer,
 } from '../preview';
 

@@ -13,7 +13,7 @@ jest.mock('../../assets/data/progressionTemplates.json', () =>
 );
 jest.mock('../../assets/data/scales.json', () => mockForbiddenModule('scales.json'));
 jest.mock('pitchy', () => mockForbiddenModule('pitchy'));
-jest.mock('tonal', () => mockForbiddenModule('tonal'));
+jest.mock('@tonaljs/note', () => mockForbiddenModule('@tonaljs/note'));
 
 test('shows three groups without evaluating chord, scale or progression data', async () => {
   await launchApp();

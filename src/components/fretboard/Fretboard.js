@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // Unlike React Native's own ScrollView, this one also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
@@ -83,6 +83,9 @@ function Fretboard({
     haptics.triggerImpact();
     onPressCell(position);
   });
+
+  // The neck has over a hundred touch targets, which are invisible, so they mount after its first frame.
+  const hasNeckCells = useDeferredValue(Boolean(onPressCell), false);
 
   const height = geometry.neckHeight + FRET_NUMBER_HEIGHT;
   const stringNames = spellTuning(tuningPitches, enharmonicDefault).map((name, stringIndex) =>

@@ -1,4 +1,6 @@
-import { Interval, Note } from 'tonal';
+// The `tonal` package would also evaluate its chord and scale dictionaries when the first tool opens.
+import * as Interval from '@tonaljs/interval';
+import * as Note from '@tonaljs/note';
 
 import {
   FLAT_NOTE_NAMES,
