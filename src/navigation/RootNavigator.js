@@ -5,22 +5,7 @@ import { useMemo } from 'react';
 import { TEXT_VARIANTS } from '../constants/typography';
 import { useColors } from '../hooks/useColors';
 import MetronomeDock from './MetronomeDock';
-import { AUDIO_TOOL_ROUTES } from './routes/audioToolRoutes';
-import { GENERAL_ROUTES } from './routes/generalRoutes';
-import { PRACTICE_ROUTES } from './routes/practiceRoutes';
-import { PROGRESSION_ROUTES } from './routes/progressionRoutes';
-import { SCALE_ROUTES } from './routes/scaleRoutes';
-import { SONG_ROUTES } from './routes/songRoutes';
-
-// Every route uses `getComponent`, so a tool's code and data are evaluated only when it is first opened.
-const ROUTES = [
-  ...GENERAL_ROUTES,
-  ...PROGRESSION_ROUTES,
-  ...SCALE_ROUTES,
-  ...PRACTICE_ROUTES,
-  ...AUDIO_TOOL_ROUTES,
-  ...SONG_ROUTES,
-];
+import { ROUTES } from './routes';
 
 const RootStack = createNativeStackNavigator();
 

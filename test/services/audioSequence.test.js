@@ -24,7 +24,7 @@ async function runAction(performAction, durationMs = 0) {
 async function renderPlayingSequence(getStep = getClickStep) {
   const services = createTestServices();
   const onRender = jest.fn();
-  const wrapper = ({ children }) => (
+  const TestProviders = ({ children }) => (
     <ServicesContext value={services}>
       <ToastProvider>{children}</ToastProvider>
     </ServicesContext>
@@ -34,7 +34,7 @@ async function renderPlayingSequence(getStep = getClickStep) {
       onRender();
       return { ...useAudioSequence(), toast: useVisibleToast() };
     },
-    { wrapper },
+    { wrapper: TestProviders },
   );
   await runAction(() => result.current.startSequence(getStep));
   return { services, queues: services.audioOutput.queues, result, unmount, onRender };

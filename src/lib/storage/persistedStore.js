@@ -1,4 +1,5 @@
 import { MAX_STORED_VALUE_BYTES } from '../../constants/limits';
+import { createObservableState } from '../observableState';
 import { exceedsByteCount } from '../text';
 import { decodeStoredText, encodeStoredText } from './formats';
 
@@ -38,18 +39,15 @@ async function copyToRecoveryKey(keyValueStore, key, text) {
  * @returns {PersistedStore}
  */
 export function createPersistedStore({ keyValueStore, key, format, onError, beforeWrite }) {
-  const listeners = new Set();
-  let snapshot = { value: format.defaultValue, isLoaded: false };
+  const { subscribe, getSnapshot, updateState } = createObservableState({
+    value: format.defaultValue,
+    isLoaded: false,
+  });
   let hasReadStoredValue = false;
   // Updates made before a successful read. They are applied again to the stored value.
   let unmergedUpdates = [];
   let lastTask = Promise.resolve();
   let queuedWrite = null;
-
-  function setSnapshot(value, isLoaded) {
-    snapshot = { value, isLoaded };
-    listeners.forEach((listener) => listener());
-  }
 
   function enqueueTask(runTask) {
     lastTask = lastTask.then(runTask, runTask);
@@ -57,7 +55,7 @@ export function createPersistedStore({ keyValueStore, key, format, onError, befo
   }
 
   function reportFailure(errorCode) {
-    if (!snapshot.isLoaded) setSnapshot(snapshot.value, true);
+    updateState({ isLoaded: true });
     onError(errorCode);
     return false;
   }
@@ -75,10 +73,8 @@ export function createPersistedStore({ keyValueStore, key, format, onError, befo
     if (decoded.status === 'newerVersion') return reportFailure('newerVersion');
 
     hasReadStoredValue = true;
-    setSnapshot(
-      unmergedUpdates.reduce((value, applyUpdate) => applyUpdate(value), decoded.value),
-      true,
-    );
+    const value = unmergedUpdates.reduce((result, applyUpdate) => applyUpdate(result), decoded.value);
+    updateState({ value, isLoaded: true });
     unmergedUpdates = [];
     if (decoded.status === 'damaged') {
       onError('damaged');
@@ -91,7 +87,7 @@ export function createPersistedStore({ keyValueStore, key, format, onError, befo
   async function writeLatestValue() {
     queuedWrite = null;
     if (!(await readStoredValue())) return false;
-    const text = encodeStoredText(snapshot.value, format);
+    const text = encodeStoredText(getSnapshot().value, format);
     if (exceedsByteCount(text, MAX_STORED_VALUE_BYTES)) return reportFailure('tooLarge');
     try {
       await beforeWrite?.();
@@ -108,15 +104,12 @@ export function createPersistedStore({ keyValueStore, key, format, onError, befo
   }
 
   return {
-    getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getSnapshot,
+    subscribe,
     loadValue: () => enqueueTask(readStoredValue),
     updateValue(applyUpdate) {
       if (!hasReadStoredValue) unmergedUpdates.push(applyUpdate);
-      setSnapshot(applyUpdate(snapshot.value), snapshot.isLoaded);
+      updateState({ value: applyUpdate(getSnapshot().value) });
       return enqueueWrite();
     },
   };

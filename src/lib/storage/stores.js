@@ -1,7 +1,7 @@
 import { CHORD_STORE_FORMATS } from './definitions/chords';
-import { COMPARISON_STORE_FORMATS } from './definitions/comparisons';
 import { PRACTICE_STORE_FORMATS } from './definitions/practice';
 import { PROGRESSION_STORE_FORMATS } from './definitions/progressions';
+import { SCALE_STORE_FORMATS } from './definitions/scales';
 import { SETTINGS_STORE_FORMATS } from './definitions/settings';
 import { SONG_STORE_FORMATS } from './definitions/songs';
 import { createPersistedStore } from './persistedStore';
@@ -13,7 +13,7 @@ export const STORE_FORMATS = {
   ...CHORD_STORE_FORMATS,
   ...PROGRESSION_STORE_FORMATS,
   ...SONG_STORE_FORMATS,
-  ...COMPARISON_STORE_FORMATS,
+  ...SCALE_STORE_FORMATS,
   ...PRACTICE_STORE_FORMATS,
 };
 

@@ -5,7 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { findTouchedCell, getShortestTurnDeg, getTouchAngleDeg, SECTOR_ANGLE_DEG } from './wheelGeometry';
+import { getShortestTurnDeg, getTouchAngleDeg } from '../../lib/angles';
+import { findTouchedCell, SECTOR_ANGLE_DEG } from './wheelGeometry';
 
 /**
  * Keeps `sectorIndex` at the top of a wheel that is `size` points wide. A drag turns the wheel on the UI thread,

@@ -1,4 +1,5 @@
 // Angles are in degrees, clockwise from 12 o'clock. Radii are fractions of the wheel's radius.
+import { getTouchAngleDeg } from '../../lib/angles';
 import { SECTOR_COUNT } from '../../lib/theory/circleOfFifths';
 
 export const SECTOR_ANGLE_DEG = 360 / SECTOR_COUNT;
@@ -33,18 +34,6 @@ export function createCellPath({ sectorIndex, ringIndex }, size) {
     `M${formatCorner(outer, -0.5)} ${formatArc(outer, 1)} ${formatCorner(outer, 0.5)}`,
     `L${formatCorner(inner, 0.5)} ${formatArc(inner, 0)} ${formatCorner(inner, -0.5)}Z`,
   ].join('');
-}
-
-/** Returns the angle of a touch around the wheel's center. */
-export function getTouchAngleDeg({ x, y }, size) {
-  'worklet';
-  return (Math.atan2(x - size / 2, size / 2 - y) * 180) / Math.PI;
-}
-
-/** Returns the shortest turn from one angle to another: -180 to 180. */
-export function getShortestTurnDeg(fromDeg, toDeg) {
-  'worklet';
-  return toDeg - fromDeg - 360 * Math.round((toDeg - fromDeg) / 360);
 }
 
 /** Returns the cell under a touch, or null outside the rings. `sectorIndex` is not wrapped to 0-11. */

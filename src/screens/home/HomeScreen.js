@@ -12,11 +12,6 @@ import ToolTile from './ToolTile';
 
 export default function HomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
-  const { routeNames } = navigation.getState();
-  const groups = TOOL_GROUPS.map((group) => ({
-    ...group,
-    tools: group.tools.filter(({ route }) => routeNames.includes(route)),
-  })).filter(({ tools }) => tools.length > 0);
   return (
     <ScreenFrame style={{ marginTop: insets.top }}>
       <InlineGroup style={styles.titleRow}>
@@ -31,7 +26,7 @@ export default function HomeScreen({ navigation }) {
         />
       </InlineGroup>
       <ScrollView contentContainerStyle={styles.content}>
-        {groups.map(({ title, tools }) => (
+        {TOOL_GROUPS.map(({ title, tools }) => (
           <Section key={title} title={title}>
             <View style={styles.grid}>
               {tools.map((tool, index) => (

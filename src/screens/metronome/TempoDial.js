@@ -8,8 +8,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../components/AppText';
 import { MAX_METRONOME_BPM, MIN_METRONOME_BPM } from '../../constants/limits';
 import { useColors } from '../../hooks/useColors';
+import { getShortestTurnDeg, getTouchAngleDeg } from '../../lib/angles';
 
-const RADIANS_PER_BPM = (2 * Math.PI) / 72;
+const DEGREES_PER_BPM = 5;
 const TICK_COUNT = 36;
 const TURN_DURATION_MS = 120;
 // Near the center, a small movement would be a large angle.
@@ -60,16 +61,18 @@ export default function TempoDial({ size, bpm, onChange }) {
         .minDistance(2)
         .onStart(() => isTurning.set(true))
         .onChange(({ x, y, changeX, changeY }) => {
-          const [endX, endY] = [x - size / 2, y - size / 2];
-          const [startX, startY] = [endX - changeX, endY - changeY];
-          if (Math.min(Math.hypot(startX, startY), Math.hypot(endX, endY)) < MIN_TOUCH_RADIUS) return;
-          const angleRad = Math.atan2(startX * endY - startY * endX, startX * endX + startY * endY);
-          const previousBpm = dialBpm.get();
-          const newBpm = clamp(
-            previousBpm + angleRad / RADIANS_PER_BPM,
-            MIN_METRONOME_BPM,
-            MAX_METRONOME_BPM,
+          const points = [
+            { x: x - changeX, y: y - changeY },
+            { x, y },
+          ];
+          if (points.some((point) => Math.hypot(point.x - size / 2, point.y - size / 2) < MIN_TOUCH_RADIUS))
+            return;
+          const turnDeg = getShortestTurnDeg(
+            getTouchAngleDeg(points[0], size),
+            getTouchAngleDeg(points[1], size),
           );
+          const previousBpm = dialBpm.get();
+          const newBpm = clamp(previousBpm + turnDeg / DEGREES_PER_BPM, MIN_METRONOME_BPM, MAX_METRONOME_BPM);
           dialBpm.set(newBpm);
           if (Math.round(newBpm) !== Math.round(previousBpm)) scheduleOnRN(onChange, Math.round(newBpm));
         })
@@ -77,7 +80,7 @@ export default function TempoDial({ size, bpm, onChange }) {
     [size, onChange, dialBpm, isTurning],
   );
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${dialBpm.get() * RADIANS_PER_BPM}rad` }],
+    transform: [{ rotate: `${dialBpm.get() * DEGREES_PER_BPM}deg` }],
   }));
 
   return (

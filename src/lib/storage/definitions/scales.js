@@ -25,7 +25,7 @@ const ROOTED_SCALE_FIELDS = {
   scaleId: v.optional(ID_SCHEMA, 'major'),
 };
 
-export const COMPARISON_STORE_FORMATS = {
+export const SCALE_STORE_FORMATS = {
   comparisonSets: defineCollection(
     v.looseObject({
       id: ID_SCHEMA,
