@@ -4,7 +4,7 @@ import PickerSheet from './PickerSheet';
 const OPTIONS = CHORD_TEMPLATES.map(({ id, symbol, name, aliases, degrees, family }) => ({
   value: id,
   label: name,
-  description: [symbol, degrees.join(' ')].filter(Boolean).join('  ·  '),
+  description: [symbol, degrees.join('  ')].filter(Boolean).join('  ·  '),
   keywords: aliases.join(' '),
   group: family,
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '../constants/layout';
+import { RADIUS } from '../constants/layout';
 import { useStyles } from '../hooks/useStyles';
 import { PITCH_CLASSES } from '../lib/theory/notes';
 import AppText from './AppText';
@@ -40,7 +40,7 @@ export default function NoteKeypad({
 }
 
 const createStyles = (colors) => ({
-  keypad: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  key: { ...createCardStyle(colors, RADIUS.row), flexBasis: '15%', flexGrow: 1 },
+  keypad: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  key: { ...createCardStyle(colors, RADIUS.row), minWidth: '15%', flexBasis: '15%', flexGrow: 1 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 });

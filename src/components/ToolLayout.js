@@ -1,23 +1,49 @@
 import { ScrollView, View } from 'react-native';
 
 import { SPACE } from '../constants/layout';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useStyles } from '../hooks/useStyles';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import AppText from './AppText';
 import InlineGroup from './InlineGroup';
 import ScreenFrame from './ScreenFrame';
 
-function ScrollingControls({ style, children }) {
+// A row of buttons, six compact strings and the fret numbers.
+const MIN_HEIGHT_FOR_TOP_BUTTONS = 264;
+
+function ScrollingControls(scrollViewProps) {
   const styles = useStyles(createStyles);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      style={style}
       contentContainerStyle={styles.controls}
-    >
-      {children}
-    </ScrollView>
+      {...scrollViewProps}
+    />
+  );
+}
+
+/** The footer's buttons go above the fretboard if the whole neck stays visible, and otherwise below it. */
+function LandscapeFretboardLayout({ fretboard, summary, footer, children }) {
+  const styles = useStyles(createStyles);
+  const [{ height }, handleLayout] = useMeasuredSize({ height: MIN_HEIGHT_FOR_TOP_BUTTONS });
+  const hasTopButtons = height >= MIN_HEIGHT_FOR_TOP_BUTTONS;
+  return (
+    <ScreenFrame>
+      <ScrollingControls onLayout={handleLayout}>
+        <View style={styles.landscapeFretboard}>
+          <InlineGroup style={styles.summaryRow}>
+            <AppText variant="control" numberOfLines={footer && hasTopButtons ? 2 : 1} style={styles.fill}>
+              {summary}
+            </AppText>
+            {footer && hasTopButtons && <InlineGroup>{footer}</InlineGroup>}
+          </InlineGroup>
+          {fretboard}
+        </View>
+        {footer && !hasTopButtons && <InlineGroup>{footer}</InlineGroup>}
+        {children}
+      </ScrollingControls>
+    </ScreenFrame>
   );
 }
 
@@ -38,19 +64,10 @@ export default function ToolLayout({ header, diagram, fretboard, summary, list, 
 
   if (isLandscape && fretboard) {
     return (
-      <ScreenFrame>
-        <ScrollingControls>
-          <View style={styles.landscapeFretboard}>
-            <AppText variant="control" isCentered numberOfLines={1}>
-              {summary}
-            </AppText>
-            {fretboard}
-          </View>
-          {header}
-          {footer && <InlineGroup>{footer}</InlineGroup>}
-          {children}
-        </ScrollingControls>
-      </ScreenFrame>
+      <LandscapeFretboardLayout fretboard={fretboard} summary={summary} footer={footer}>
+        {header}
+        {children}
+      </LandscapeFretboardLayout>
     );
   }
   if (isLandscape && diagram) {
@@ -89,6 +106,7 @@ const createStyles = (colors) => ({
   landscapeDiagram: { flex: 1, overflow: 'hidden', paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
   fretboard: { paddingTop: SPACE.sm },
   landscapeFretboard: { marginHorizontal: -SPACE.md, marginTop: -SPACE.xs, gap: SPACE.xs },
+  summaryRow: { paddingHorizontal: SPACE.md },
   controls: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
   // The rule shows that the controls scroll beneath the footer.
   footer: {

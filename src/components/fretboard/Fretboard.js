@@ -147,7 +147,7 @@ function Fretboard({
               )}
               {neckMarkers.map(renderMarker)}
             </Svg>
-            {onPressCell && (
+            {hasNeckCells && (
               <FretCells frets={createRange(1, fretCount)} markers={neckMarkers} {...cellProps} />
             )}
           </View>

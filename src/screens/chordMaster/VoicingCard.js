@@ -51,7 +51,13 @@ export default function VoicingCard({ chord, qualityName, voicings, carouselKey,
 
 const styles = StyleSheet.create({
   card: { flex: 1, paddingHorizontal: 0, paddingTop: 12, paddingBottom: SPACE.sm, gap: SPACE.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   emptyText: { marginVertical: 'auto', paddingHorizontal: SPACE.lg },
 });
