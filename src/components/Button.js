@@ -1,5 +1,6 @@
 import { RADIUS } from '../constants/layout';
 import { useStyles } from '../hooks/useStyles';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -17,10 +18,17 @@ export default function Button({
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
+  const { isLandscape } = useWindowLayout();
   return (
     <Touchable
       label={label}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        !isLandscape && styles.tall,
+        isFlexible && styles.flexible,
+        style,
+      ]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={LABEL_COLORS[variant]} />}
@@ -38,13 +46,13 @@ export default function Button({
 
 const createStyles = (colors) => ({
   button: {
-    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 12,
     borderRadius: RADIUS.button,
   },
+  tall: { minHeight: 48 },
   flexible: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },

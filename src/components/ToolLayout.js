@@ -1,15 +1,11 @@
 import { ScrollView, View } from 'react-native';
 
 import { SPACE } from '../constants/layout';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useStyles } from '../hooks/useStyles';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import AppText from './AppText';
 import InlineGroup from './InlineGroup';
 import ScreenFrame from './ScreenFrame';
-
-// A row of buttons, six compact strings and the fret numbers.
-const MIN_HEIGHT_FOR_TOP_BUTTONS = 264;
 
 function ScrollingControls(scrollViewProps) {
   const styles = useStyles(createStyles);
@@ -23,30 +19,6 @@ function ScrollingControls(scrollViewProps) {
   );
 }
 
-/** The footer's buttons go above the fretboard if the whole neck stays visible, and otherwise below it. */
-function LandscapeFretboardLayout({ fretboard, summary, footer, children }) {
-  const styles = useStyles(createStyles);
-  const [{ height }, handleLayout] = useMeasuredSize({ height: MIN_HEIGHT_FOR_TOP_BUTTONS });
-  const hasTopButtons = height >= MIN_HEIGHT_FOR_TOP_BUTTONS;
-  return (
-    <ScreenFrame>
-      <ScrollingControls onLayout={handleLayout}>
-        <View style={styles.landscapeFretboard}>
-          <InlineGroup style={styles.summaryRow}>
-            <AppText variant="control" numberOfLines={footer && hasTopButtons ? 2 : 1} style={styles.fill}>
-              {summary}
-            </AppText>
-            {footer && hasTopButtons && <InlineGroup>{footer}</InlineGroup>}
-          </InlineGroup>
-          {fretboard}
-        </View>
-        {footer && !hasTopButtons && <InlineGroup>{footer}</InlineGroup>}
-        {children}
-      </ScrollingControls>
-    </ScreenFrame>
-  );
-}
-
 /**
  * The layout of a tool. From the top: `header`, the result, the scrolling controls in `children`, and a row
  * of `footer` buttons. Every part is optional. A `list` scrolls itself, and replaces `children`.
@@ -54,7 +26,8 @@ function LandscapeFretboardLayout({ fretboard, summary, footer, children }) {
  *
  * The result is either `diagram`, which takes the height that the controls leave and moves beside them in
  * landscape, or `fretboard`, which spans the full width and scrolls with the other parts in landscape.
- * There the fretboard fills the window, so `summary` states the result in one line above it.
+ * There the fretboard fills the window, so one row above it has `summary`, which states the result, and
+ * the footer or, without one, the header.
  */
 export default function ToolLayout({ header, diagram, fretboard, summary, list, footer, children }) {
   const styles = useStyles(createStyles);
@@ -64,10 +37,21 @@ export default function ToolLayout({ header, diagram, fretboard, summary, list, 
 
   if (isLandscape && fretboard) {
     return (
-      <LandscapeFretboardLayout fretboard={fretboard} summary={summary} footer={footer}>
-        {header}
-        {children}
-      </LandscapeFretboardLayout>
+      <ScreenFrame>
+        <ScrollingControls>
+          <View style={styles.landscapeFretboard}>
+            <InlineGroup style={styles.summaryRow}>
+              <AppText variant="control" numberOfLines={2} style={styles.fill}>
+                {summary}
+              </AppText>
+              {footer ? <InlineGroup>{footer}</InlineGroup> : <View style={styles.fill}>{header}</View>}
+            </InlineGroup>
+            {fretboard}
+          </View>
+          {footer && header}
+          {children}
+        </ScrollingControls>
+      </ScreenFrame>
     );
   }
   if (isLandscape && diagram) {
@@ -105,8 +89,8 @@ const createStyles = (colors) => ({
   diagram: { flexGrow: 1, flexShrink: 0, flexBasis: 220, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   landscapeDiagram: { flex: 1, overflow: 'hidden', paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
   fretboard: { paddingTop: SPACE.sm },
-  landscapeFretboard: { marginHorizontal: -SPACE.md, marginTop: -SPACE.xs, gap: SPACE.xs },
-  summaryRow: { paddingHorizontal: SPACE.md },
+  landscapeFretboard: { marginHorizontal: -SPACE.md, marginTop: -SPACE.sm },
+  summaryRow: { paddingHorizontal: SPACE.md, paddingVertical: 3 },
   controls: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
   // The rule shows that the controls scroll beneath the footer.
   footer: {

@@ -66,5 +66,5 @@ const createStyles = (colors) => ({
     borderTopColor: colors.border,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
-  landscapeTab: { flexDirection: 'row', gap: SPACE.xs },
+  landscapeTab: { minHeight: 36, paddingVertical: 0, flexDirection: 'row', gap: SPACE.xs },
 });

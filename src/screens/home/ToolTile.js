@@ -7,15 +7,17 @@ import Touchable from '../../components/Touchable';
 import { getTintColor } from '../../constants/colors';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 
 export default function ToolTile({ tool, isWide, onPress }) {
   const styles = useStyles(createStyles);
+  const { isLandscape } = useWindowLayout();
   return (
     <Touchable
       label={tool.title}
       accessibilityHint={tool.subtitle}
       onPress={onPress}
-      style={[styles.tile, isWide && styles.wideTile]}
+      style={[styles.tile, isWide && styles.wideTile, isLandscape && [styles.wideTile, styles.landscapeTile]]}
     >
       <View style={styles.iconCircle}>
         <Icon name={tool.icon} />
@@ -40,6 +42,7 @@ const createStyles = (colors) => ({
     padding: 14,
   },
   wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  landscapeTile: { flexBasis: 230 },
   iconCircle: {
     width: 38,
     height: 38,
