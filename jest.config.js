@@ -35,6 +35,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a file transforms the whole app when the Babel cache is empty.
   testTimeout: 180_000,
+  // Each screen suite loads the whole app, and a worker with a large heap is slow to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...SHARED_OPTIONS,

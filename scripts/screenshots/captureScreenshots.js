@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [scene name prefix ...] [--variants small-dark,landscape-dark]
+// Usage: npm run screenshots -- [scene name prefix ...] [--variants small-dark,landscape-dark] [--output directory]
 // Each file in scenes/ exports SCENES, which maps a name to a function that drives the preview from Home.
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -14,7 +14,6 @@ import {
   startPreviewServer,
 } from '../preview';
 
-const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_TIMEOUT_MS = 700;
 const ACTION_TIMEOUT_MS = 15_000;
 const MAX_MESSAGE_LENGTH = 300;
@@ -67,7 +66,7 @@ async function captureScene(browser, url, driveScene, { viewport, settings }, pa
 async function captureScreenshots() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { variants: { type: 'string' } },
+    options: { variants: { type: 'string' }, output: { type: 'string', default: 'screenshots' } },
   });
   const variantNames = values.variants?.split(',') ?? Object.keys(VARIANTS);
   const { url, closeServer } = await startPreviewServer();
@@ -75,7 +74,7 @@ async function captureScreenshots() {
   for (const [sceneName, driveScene] of loadScenes(positionals)) {
     await Promise.all(
       variantNames.map(async (variantName) => {
-        const path = join(OUTPUT_DIRECTORY, `${sceneName}.${variantName}.png`);
+        const path = join(values.output, `${sceneName}.${variantName}.png`);
         for (const message of await captureScene(browser, url, driveScene, VARIANTS[variantName], path)) {
           console.error(`${path}: ${message.slice(0, MAX_MESSAGE_LENGTH)}`);
           process.exitCode = 1;

@@ -19,7 +19,7 @@ export const SCENES = {
     await openTab(app, 'Library');
     await app.pressButton('All chord types');
   },
-  'chords-by-fret-empty': (app) => openTab(app, 'By Fret'),
+  'chords-empty-fretboard': (app) => openTab(app, 'By Fret'),
   'chords-by-fret': async (app) => {
     await openTab(app, 'By Fret');
     await app.pressFrets([null, 3, 2, 2, 1, 0]);

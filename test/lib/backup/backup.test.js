@@ -171,6 +171,15 @@ describe('restoreBackup', () => {
     expect(getValue('settings').timbre).toBe(expectedTimbre);
   });
 
+  test("keeps the phone's unsaved song draft", async () => {
+    const { restoreValues, stores, getValue } = createDevice();
+    await stores.songDraft.updateValue((draft) => ({ ...draft, text: 'local' }));
+
+    await restoreValues({ songDraft: { text: 'backup' } });
+
+    expect(getValue('songDraft').text).toBe('local');
+  });
+
   test('reports a failed write', async () => {
     const { restoreValues, keyValueStore } = createDevice();
     keyValueStore.failures.setItem = () => true;
