@@ -12,7 +12,7 @@ import { exceedsByteCount } from '../text';
 
 const APP_ID = 'fretwren';
 const BACKUP_VERSION = 1;
-const HEADER_PATTERN = new RegExp(`^\\{\\W*app\\W+${APP_ID}`);
+const HEADER_PATTERN = new RegExp(`app\\W{1,9}${APP_ID}`);
 
 /**
  * Encodes a backup file.
@@ -41,8 +41,11 @@ function findErrorCode(text, data) {
 }
 
 function parseStoreData(storeName, data) {
-  const { value } = STORE_FORMATS[storeName].parseValue(data);
-  return storeName === 'songs' ? value.filter(({ chordsText }) => typeof chordsText === 'string') : value;
+  const { value, isDamaged } = STORE_FORMATS[storeName].parseValue(data);
+  if (!Array.isArray(value) || !Array.isArray(data)) return { value, invalidCount: Number(isDamaged) };
+  const records =
+    storeName === 'songs' ? value.filter(({ chordsText }) => typeof chordsText === 'string') : value;
+  return { value: records, invalidCount: data.length - records.length };
 }
 
 /**
@@ -62,11 +65,10 @@ export function decodeBackup(fileText) {
   let invalidRecordCount = 0;
   for (const storeName of Object.keys(STORE_FORMATS).filter((name) => name in data.stores)) {
     const storeData = data.stores[storeName];
-    values[storeName] = parseStoreData(storeName, storeData);
-    if (Array.isArray(values[storeName])) {
-      if (!Array.isArray(storeData)) return { errorCode: 'truncated' };
-      invalidRecordCount += storeData.length - values[storeName].length;
-    }
+    const { value, invalidCount } = parseStoreData(storeName, storeData);
+    if (Array.isArray(value) !== Array.isArray(storeData)) return { errorCode: 'truncated' };
+    values[storeName] = value;
+    invalidRecordCount += invalidCount;
   }
   const exportedAtMs = Date.parse(data.exportedAt);
   const exportedAt = Number.isNaN(exportedAtMs) ? null : new Date(exportedAtMs);

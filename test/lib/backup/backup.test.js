@@ -90,11 +90,18 @@ describe('decodeBackup', () => {
     ['{title: A ChordPro song}', 'foreign'],
     ['{"version":1,"stores":{}}', 'foreign'],
     ['null', 'foreign'],
+    ['// My backup\n{"app":"fretwren","version":1,"stores":{}}', 'truncated'],
     ['{"app":"fretwren","version":2}', 'newerVersion'],
     ['{"app":"fretwren","version":1}', 'truncated'],
     ['{"app":"fretwren","version":1,"stores":{"songs":3}}', 'truncated'],
   ])('rejects %j as %s', (fileText, errorCode) => {
     expect(decodeBackup(fileText)).toEqual({ errorCode });
+  });
+
+  test('counts settings with an invalid field as one invalid record', () => {
+    expect(decodeBackup(encodeBackup({ settings: { fretCount: 99 } }, NOW)).backup.invalidRecordCount).toBe(
+      1,
+    );
   });
 
   test('counts invalid records and keeps the others', () => {
