@@ -1,7 +1,7 @@
 // Each row is [name, source, ...aliases]. `source` is a scale name in tonal's dictionary (MIT), which also
 // supplies aliases, or a formula. It defaults to `name`.
 //
-// The maqam formulas follow SuperCollider's Scale.sc and Maqam World. Maqamat that need quarter tones, such as
+// The names, families and regional formulas are model-labelled. Maqamat that need quarter tones, such as
 // Rast and Bayati, cannot be fretted and are omitted.
 export const SCALE_ROWS_BY_FAMILY = {
   Modes: [
