@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { setUpTests } from 'react-native-reanimated';
 
+import { createRandomGenerator } from './randomNumbers';
+
 setUpTests();
 
 jest.mock(
@@ -25,4 +27,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(() => {
   jest.useFakeTimers();
+  // The drills draw their prompts at random.
+  Math.random = createRandomGenerator(1);
 });
