@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { useShowToast } from '../contexts/ToastContext';
 import EmptyMessage from './EmptyMessage';
 
-/** Explains `listener.problem` and offers its fix. `listener` is the result of `usePitchListener`. */
+/** Explains `listener.blockingReason` and offers its fix. `listener` is the result of `usePitchListener`. */
 export default function MicrophoneMessage({ listener }) {
   const showToast = useShowToast();
 
@@ -37,5 +37,5 @@ export default function MicrophoneMessage({ listener }) {
       action: { title: 'Start listening', onPress: listener.restartListening },
     },
   };
-  return <EmptyMessage {...messages[listener.problem]} />;
+  return <EmptyMessage {...messages[listener.blockingReason]} />;
 }

@@ -24,8 +24,8 @@ const END_MESSAGES = {
  * @param {(reading: import('../lib/tuner/pitchDetector').PitchReading) => void} options.onReading Called 20 times a
  *   second, in pairs, without a render.
  * @param {() => void} [options.onInterrupt] Called on an interruption, a busy microphone or a move to the background.
- * @returns {{ isListening: boolean, problem: 'undetermined' | 'denied' | 'stopped' | null,
- *   requestPermission: () => void, restartListening: () => void }} While there is a `problem`, show
+ * @returns {{ isListening: boolean, blockingReason: 'undetermined' | 'denied' | 'stopped' | null,
+ *   requestPermission: () => void, restartListening: () => void }} While there is a `blockingReason`, show
  *   `<MicrophoneMessage listener={listener} />`, which explains it and offers the fix.
  */
 export function usePitchListener({ isEnabled = true, onReading, onInterrupt }) {
@@ -54,10 +54,10 @@ export function usePitchListener({ isEnabled = true, onReading, onInterrupt }) {
     return pitchSource.startListening(handleReading, handleEnd).stopListening;
   }, [isListening, foregroundCount, pitchSource, handleReading, handleEnd]);
 
-  const permissionProblem = permission === 'granted' ? null : permission;
+  const permissionError = permission === 'granted' ? null : permission;
   return {
     isListening,
-    problem: permissionProblem ?? (isStopped ? 'stopped' : null),
+    blockingReason: permissionError ?? (isStopped ? 'stopped' : null),
     requestPermission,
     restartListening: () => setIsStopped(false),
   };

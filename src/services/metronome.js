@@ -19,7 +19,7 @@ const STOPPED_STATE = { status: 'stopped', bpm: null, ...NO_BEAT };
 export function createMetronome({ audioOutput, audioFocus }) {
   const { subscribe, getSnapshot, updateState } = createObservableState(STOPPED_STATE);
   let setup = null;
-  let reportProblem = null;
+  let reportError = null;
   let task = null;
   let getPhaseBeats = null;
   let debounceTimeoutId = null;
@@ -32,7 +32,7 @@ export function createMetronome({ audioOutput, audioFocus }) {
   function handleTaskEnd({ status }) {
     if (status === 'replaced') return;
     updateState(status === 'paused' ? { status, ...NO_BEAT } : STOPPED_STATE);
-    if (status === 'interrupted' || status === 'failed') reportProblem(status);
+    if (status === 'interrupted' || status === 'failed') reportError(status);
   }
 
   function restartPlayback() {
@@ -67,13 +67,13 @@ export function createMetronome({ audioOutput, audioFocus }) {
 
     /**
      * @param {import('../lib/metronome/tempoRamp').MetronomeSetup} initialSetup
-     * @param {(problem: 'interrupted' | 'failed') => void} onProblem Called after a problem has stopped it.
+     * @param {(errorCode: 'interrupted' | 'failed') => void} onError Called after a errorCode has stopped it.
      */
-    startMetronome(initialSetup, onProblem) {
+    startMetronome(initialSetup, onError) {
       // Stopping twice is harmless, so the focus is kept until another owner takes it.
       audioFocus.acquireFocus(stopMetronome);
       setup = initialSetup;
-      reportProblem = onProblem;
+      reportError = onError;
       updateState({ status: 'playing', bpm: setup.bpm });
       restartPlayback();
     },

@@ -65,7 +65,7 @@ export function findLevel(setup) {
  * @param {import('./prompts').Instrument} instrument
  * @returns {string | null} A message for the user, or null when the drill can start.
  */
-export function describeSetupProblem(setup, instrument) {
+export function describeSetupError(setup, instrument) {
   if (listPrompts(setup, instrument).length > 0) return null;
   const emptySelection = Object.entries(REQUIRED_SELECTIONS[setup.kind]).find(
     ([name]) => setup[name].length === 0,

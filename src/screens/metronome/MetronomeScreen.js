@@ -21,7 +21,7 @@ import TapTempoButton from './TapTempoButton';
 import TempoControl from './TempoControl';
 import { useMetronomeSetup } from './useMetronomeSetup';
 
-const PROBLEM_MESSAGES = {
+const ERROR_MESSAGES = {
   interrupted: PLAYBACK_INTERRUPTED_MESSAGE,
   failed: `${SOUND_UNAVAILABLE_MESSAGE}. Start the metronome again to retry.`,
 };
@@ -37,7 +37,7 @@ export default function MetronomeScreen() {
   if (!isLoaded) return null;
 
   const startMetronome = () =>
-    metronome.startMetronome(setup, (problem) => showToast(PROBLEM_MESSAGES[problem]));
+    metronome.startMetronome(setup, (errorCode) => showToast(ERROR_MESSAGES[errorCode]));
 
   const diagram = (
     <View style={styles.diagram}>

@@ -17,7 +17,7 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { useCollection } from '../../hooks/useCollection';
 import { useStoredValues } from '../../hooks/useStoredValues';
 import {
-  describeSetupProblem,
+  describeSetupError,
   findLevel,
   matchesFields,
   pickSetupFields,
@@ -42,7 +42,7 @@ export default function DrillSetupScreen({ navigation, route }) {
     () => resolveSetup(kind, values, settings.enharmonicDefault),
     [kind, values, settings.enharmonicDefault],
   );
-  const problem = useMemo(() => describeSetupProblem(setup, settings), [setup, settings]);
+  const errorMessage = useMemo(() => describeSetupError(setup, settings), [setup, settings]);
   const presets = records.filter((record) => record.kind === kind).reverse();
   const preset = presets.find((record) => matchesFields(setup, pickSetupFields(record)));
   const level = findLevel(setup);
@@ -69,15 +69,21 @@ export default function DrillSetupScreen({ navigation, route }) {
 
   const footer = (
     <View style={styles.footer}>
-      {problem && <InlineMessage severity="warning">{problem}</InlineMessage>}
+      {errorMessage && <InlineMessage severity="warning">{errorMessage}</InlineMessage>}
       <InlineGroup>
         <Button
           title="Save preset"
           variant="secondary"
-          isDisabled={problem !== null}
+          isDisabled={errorMessage !== null}
           onPress={() => setSheetName('name')}
         />
-        <Button title="Start" icon="play" isFlexible isDisabled={problem !== null} onPress={startDrill} />
+        <Button
+          title="Start"
+          icon="play"
+          isFlexible
+          isDisabled={errorMessage !== null}
+          onPress={startDrill}
+        />
       </InlineGroup>
     </View>
   );

@@ -52,11 +52,11 @@ export default function ScoredDrill({ setup, presetId, prompts, onFinish }) {
   const { mode } = setup;
   const drill = useScoredDrill(setup, prompts);
   const { question, listener, isPaused, getTotals } = drill;
-  const hasMicrophoneProblem = mode === 'play' && Boolean(listener.problem);
+  const isMicrophoneBlocked = mode === 'play' && Boolean(listener.blockingReason);
   const stopDrill = () => onFinish(getTotals());
-  useSessionRecord({ setup, presetId, isPaused: isPaused || hasMicrophoneProblem, getTotals });
+  useSessionRecord({ setup, presetId, isPaused: isPaused || isMicrophoneBlocked, getTotals });
 
-  if (hasMicrophoneProblem) {
+  if (isMicrophoneBlocked) {
     return (
       <ToolLayout
         footer={<Button title="Stop" icon="stop" variant="secondary" isFlexible onPress={stopDrill} />}

@@ -70,7 +70,7 @@ export default function TunerScreen({ navigation }) {
       onChange={(newMode) => updateSettings({ tunerMode: newMode })}
     />
   );
-  const diagram = listener.problem ? (
+  const diagram = listener.blockingReason ? (
     <ScrollView style={styles.fill} contentContainerStyle={styles.message}>
       <MicrophoneMessage listener={listener} />
     </ScrollView>

@@ -1,7 +1,7 @@
 import { DRILL_KINDS } from '../../../src/constants/practice';
 import { STANDARD_TUNING_PITCHES, TUNING_PRESETS } from '../../../src/constants/tunings';
 import { listPrompts } from '../../../src/lib/practice/prompts';
-import { describeSetupProblem, findLevel, resolveSetup } from '../../../src/lib/practice/setups';
+import { describeSetupError, findLevel, resolveSetup } from '../../../src/lib/practice/setups';
 
 const INSTRUMENT = { tuningPitches: STANDARD_TUNING_PITCHES, fretCount: 22 };
 
@@ -40,8 +40,8 @@ test.each([
     'None of these notes fits frets 0–4 in your tuning. Widen the range or pick others.',
   ],
   [{ strings: [6], notes: [0] }, null],
-])('the problem of %j is %j', (selection, expected) => {
-  expect(describeSetupProblem({ kind: 'note', ...selection }, INSTRUMENT)).toBe(expected);
+])('the error message for %j is %j', (selection, expected) => {
+  expect(describeSetupError({ kind: 'note', ...selection }, INSTRUMENT)).toBe(expected);
 });
 
 test('a triad setup with a note-only mode falls back to the timed mode', () => {
