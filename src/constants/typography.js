@@ -30,7 +30,7 @@ export const TEXT_VARIANTS = Object.freeze({
   tabLabel: { fontFamily: bold, fontSize: 10 },
 });
 
-export const SVG_FONT_SIZE = Object.freeze({ xs: 9, sm: 10, md: 12, lg: 14, xl: 17 });
+export const SVG_FONT_SIZE = Object.freeze({ xs: 9, sm: 10, md: 12, lg: 14 });
 
 /** Upper bounds on the system text scale. Body text wraps, so it can grow more than control labels. */
 export const MAX_FONT_SCALE = Object.freeze({ body: 1.8, label: 1.3 });

@@ -29,7 +29,6 @@ import { useNeckScroll } from './useNeckScroll';
  * @property {number} fret 0 is the open string. A position has at most one marker.
  * @property {string} [label] Up to three characters.
  * @property {string[]} [fills] Colors. Several are drawn as even pie slices. Defaults to the accent.
- * @property {string} [labelColor]
  * @property {boolean} [isRoot] Adds a ring.
  * @property {boolean} [isHighlighted] Adds a square behind the dot.
  * @property {boolean} [isCommon] Inverts the center of a pie, for a note that every compared item has.

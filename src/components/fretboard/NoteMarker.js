@@ -34,7 +34,7 @@ function getCenterAppearance({ fills, isCommon, isDimmed }, colors) {
 
 /** One dot on the fretboard. See FretMarker in Fretboard.js for the props. */
 function NoteMarker({ x, y, isCompact, ...marker }) {
-  const { label = '', fills = [], labelColor, isRoot, isHighlighted } = marker;
+  const { label = '', fills = [], isRoot, isHighlighted } = marker;
   const colors = useColors();
   const { radius, fill, stroke, textColor } = getCenterAppearance({ ...marker, fills }, colors);
   const isPie = fills.length > 1;
@@ -72,7 +72,7 @@ function NoteMarker({ x, y, isCompact, ...marker }) {
           />
         ))}
       <Circle r={radius} fill={fill} stroke={stroke} />
-      <SvgLabel x={0} y={0} size={label.length > maxLabelLength ? 'sm' : 'md'} fill={labelColor ?? textColor}>
+      <SvgLabel x={0} y={0} size={label.length > maxLabelLength ? 'sm' : 'md'} fill={textColor}>
         {label}
       </SvgLabel>
     </G>
