@@ -15,9 +15,9 @@ import { useWakeLock } from './useWakeLock';
  *
  * @example
  * startSequence((stepIndex) => ({
- *   startSec: (stepIndex * 4 * 60) / bpm,
+ *   startSec: convertBeatsToSec(4 * stepIndex, bpm),
  *   sounds: [
- *     { loadSamples: () => renderNotes(sampleBank, notes), maxDurationSec: (4 * 60) / bpm },
+ *     { loadSamples: () => renderNotes(sampleBank, notes), maxDurationSec: convertBeatsToSec(4, bpm) },
  *     createClickSound('accent'),
  *     createClickSound('normal', 60 / bpm),
  *   ],

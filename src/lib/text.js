@@ -2,9 +2,10 @@
 export const INVISIBLE_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
 /** The body of a character class: the hyphen and its typographic variants. */
 export const DASH_CHARACTERS = '\\-\\u2010-\\u2015\\u2212';
+/** Matches any character outside printable ASCII, a tab included. */
+export const NON_ASCII_PATTERN = /[^ -~]/;
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-const NON_ASCII_PATTERN = /[^ -~]/;
 const INVISIBLE_PATTERN = new RegExp(`[${INVISIBLE_CHARACTERS}]|\\uFE0E|\\uFE0F`, 'g');
 const DASH_PATTERN = new RegExp(`[${DASH_CHARACTERS}]`, 'g');
 const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;

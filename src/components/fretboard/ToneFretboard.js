@@ -2,9 +2,8 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { usePlayback } from '../../hooks/usePlayback';
 import { scheduleNote } from '../../lib/audio/noteTiming';
 import { findTonePositions } from '../../lib/guitar/scalePositions';
+import { isSamePosition } from '../../lib/guitar/strings';
 import Fretboard from './Fretboard';
-
-const isSamePosition = (first, second) => first.string === second?.string && first.fret === second.fret;
 
 /**
  * A fretboard with a dot at every position of some pitch classes. A tapped dot sounds.

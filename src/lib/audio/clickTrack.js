@@ -2,6 +2,7 @@ import { SAMPLE_RATE } from '../../constants/audio';
 import { MAX_BEATS_PER_MEASURE, MAX_METRONOME_BPM, MIN_METRONOME_BPM } from '../../constants/limits';
 import { DEFAULT_BEAT_ACCENTS } from '../../constants/metronome';
 import { createRange } from '../collections';
+import { convertBeatsToSec } from './beats';
 import { CLICK_DURATION_SEC, getClickSamples } from './clickSounds';
 
 /**
@@ -51,7 +52,7 @@ export function renderClickTrack(pattern) {
   const track = new Int16Array(Math.round((beatCount * 60 * sampleRate) / bpm));
   for (let beat = 0; beat < beatCount; beat++) {
     for (const { emphasis, offsetSec } of listBeatClicks(pattern, beat % beatsPerMeasure)) {
-      const startIndex = Math.round(((beat * 60) / bpm + offsetSec) * sampleRate);
+      const startIndex = Math.round((convertBeatsToSec(beat, bpm) + offsetSec) * sampleRate);
       track.set(getClickSamples(emphasis, clickTimbre, sampleRate), startIndex);
     }
   }

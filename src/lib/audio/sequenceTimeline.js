@@ -11,7 +11,7 @@ import { mixSounds, truncateWithFade } from './mixer';
  *
  * @typedef {object} SequenceStep Any other property is the caller's own data.
  * @property {number} startSec Time from the start of the sequence, later than that of the previous step. Compute
- *   it from a beat count (`(beatCount * 60) / bpm`), so that rounding errors do not accumulate.
+ *   it from a beat count with `convertBeatsToSec`, so that rounding errors do not accumulate.
  * @property {SequenceSound[]} [sounds]
  * @property {boolean} [isEnd] The sequence stops when it reaches this step.
  *

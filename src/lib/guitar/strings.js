@@ -98,3 +98,13 @@ export function toggleFret(frets, { string, fret }) {
   const stringIndex = getStringIndex(string);
   return replaceItem(frets, stringIndex, frets[stringIndex] === fret ? null : fret);
 }
+
+/**
+ * Returns whether two positions have the same string and fret.
+ * @param {FretPosition} first
+ * @param {FretPosition | null | undefined} second A missing position equals no position.
+ * @returns {boolean}
+ */
+export function isSamePosition(first, second) {
+  return first.string === second?.string && first.fret === second.fret;
+}

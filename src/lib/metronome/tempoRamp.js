@@ -1,3 +1,4 @@
+import { convertBeatsToSec } from '../audio/beats';
 import { createClickSound } from '../audio/clickSounds';
 import { listBeatClicks } from '../audio/clickTrack';
 
@@ -24,12 +25,12 @@ export function createTempoRamp(setup) {
 
   return (beatCount) => {
     if (beatCount > 0 && beatCount % beatsPerStage === 0) {
-      stageStartSec += (beatsPerStage * 60) / bpm;
+      stageStartSec += convertBeatsToSec(beatsPerStage, bpm);
       bpm += Math.max(-rampStepBpm, Math.min(rampStepBpm, rampTargetBpm - bpm));
     }
     const clicks = listBeatClicks({ ...setup, bpm }, beatCount % beatsPerMeasure);
     return {
-      startSec: stageStartSec + ((beatCount % beatsPerStage) * 60) / bpm,
+      startSec: stageStartSec + convertBeatsToSec(beatCount % beatsPerStage, bpm),
       sounds: clicks.map(({ emphasis, offsetSec }) => createClickSound(emphasis, offsetSec, clickTimbre)),
       bpm,
       beatCount,

@@ -1,4 +1,5 @@
 import { MAX_PROGRESSION_CHORD_COUNT } from '../../constants/progressions';
+import { convertBeatsToSec } from '../audio/beats';
 import { createClickSound } from '../audio/clickSounds';
 import { renderNotes } from '../audio/mixer';
 import { resolveNote, scheduleChord } from '../audio/noteTiming';
@@ -75,7 +76,7 @@ export function createLoopSteps(plan, loadStrum) {
   let elapsedBeatCount = 0;
 
   return (stepIndex) => {
-    const startSec = (elapsedBeatCount * 60) / bpm;
+    const startSec = convertBeatsToSec(elapsedBeatCount, bpm);
     if (stepIndex < countInBeatCount) {
       elapsedBeatCount++;
       return {

@@ -1,4 +1,4 @@
-import { INVISIBLE_CHARACTERS } from '../text';
+import { INVISIBLE_CHARACTERS, NON_ASCII_PATTERN } from '../text';
 
 /**
  * @typedef {object} Track One line of monospace text, in which each UTF-16 code unit is one column.
@@ -12,7 +12,6 @@ import { INVISIBLE_CHARACTERS } from '../text';
 export const COLUMN_FILLER = '\u200B';
 
 const TAB_WIDTH = 8;
-const NON_ASCII_PATTERN = /[^ -~]/;
 const INVISIBLE_PATTERN = new RegExp(`[${INVISIBLE_CHARACTERS}]`, 'g');
 const WIDE_CHARACTER_PATTERN = /[\u2E80-\uA4CF\uAC00-\uD7A3\uF900-\uFAFF\uFF01-\uFF60]/g;
 const MID_WORD_PATTERN = /^[A-Za-z\u00C0-\u052F]{2}$/;

@@ -5,7 +5,7 @@ import SettingRow from '../../components/SettingRow';
 import TempoStepper from '../../components/TempoStepper';
 import { MAX_DRILL_BPM, MIN_DRILL_BPM } from '../../constants/limits';
 import { MAX_BEATS_PER_PROMPT } from '../../constants/practice';
-import { convertBeatsToSec } from '../../lib/practice/timedSteps';
+import { convertBeatsToSec } from '../../lib/audio/beats';
 
 export default function TempoFields({ setup: { bpm, beatsPerPrompt }, onChange }) {
   const intervalSec = Number(convertBeatsToSec(beatsPerPrompt, bpm).toFixed(2));

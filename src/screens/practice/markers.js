@@ -1,4 +1,4 @@
-import { listFretPositions } from '../../lib/guitar/strings';
+import { isSamePosition, listFretPositions } from '../../lib/guitar/strings';
 import { labelShapePositions } from '../../lib/guitar/voicingText';
 
 /** Marks every answer of a prompt. Only a triad has its root ringed. */
@@ -23,9 +23,7 @@ export function listQuestionMarkers(
   }
   const answerMarkers = listAnswerMarkers(prompt, tuningPitches);
   const wrongMarkers = listFretPositions(placedFrets)
-    .filter(
-      ({ string, fret }) => !answerMarkers.some((marker) => marker.string === string && marker.fret === fret),
-    )
+    .filter((position) => !answerMarkers.some((marker) => isSamePosition(marker, position)))
     .map((position) => ({ ...position, label: '×', fills: [colors.error], description: 'wrong' }));
   return [...answerMarkers.map((marker) => ({ ...marker, fills: [colors.success] })), ...wrongMarkers];
 }
